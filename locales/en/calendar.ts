@@ -1,0 +1,3 @@
+import type * as ko from '../ko';
+
+export const calendar: typeof ko.calendar = {};

@@ -1,0 +1,3 @@
+import type * as ko from '../ko';
+
+export const campaignDetail: typeof ko.campaignDetail = {};

@@ -1,0 +1,30 @@
+export const campaign = {
+  kind: {
+    experience: '체험단',
+    productSponsor: '제품 협찬',
+    visitSponsor: '방문 협찬',
+    articlePublish: '기자단',
+  },
+  status: {
+    selected: '선정',
+    scheduled: '예약 완료',
+    visited: '방문 완료',
+    received: '수령 완료',
+    drafting: '작성 중',
+    posted: '게시 완료',
+    done: '완료',
+    settled: '정산 완료',
+    cancelled: '취소됨',
+  },
+  platform: {blog: '블로그', instagram: '인스타그램', other: '기타 SNS'},
+  paymentType: {
+    articleFee: '원고료',
+    sponsorFee: '협찬비',
+    reimbursement: '구매 환급',
+    other: '기타 수입',
+  },
+  paymentState: {settled: '정산 완료', unsettled: '미정산', late: '입금 지연'},
+  paymentExpected: '{{date}} 예정',
+  paymentUndated: '날짜 미정',
+  visitConflict: '{{time}}에 다른 방문이 있어요: {{title}}',
+};
