@@ -2,6 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import type {StoreApi} from 'zustand/vanilla';
 import type {Logger} from '../../../types/dependencies';
 import type {KeyValueStorage} from '../../../types/gateways';
+import {getRecordKey} from '../../Domain/records';
 import type {SyncRecord} from '../../Domain/records';
 import {createTaskQueue} from '../taskQueue';
 import {applyRecordChanges, EMPTY_RECORD_STATE} from './recordState';
