@@ -1,0 +1,113 @@
+import {shiftDate} from '../../../../lib/Domain/dates';
+import type {LocalDate} from '../../../../lib/Domain/dates';
+import type {StatedCampaign, StatedDate} from '../noticeExtractor';
+import {resolveDate} from './resolveDate';
+import type {DateSearch} from './resolveDate';
+
+/** An inferred date further ahead than this may as well be in the recent past. */
+export const MAX_CERTAIN_LEAD_DAYS = 300;
+export const RECENT_PAST_DAYS = 365 - MAX_CERTAIN_LEAD_DAYS;
+const SHORTEST_MONTH_DAYS = 28;
+
+export interface EventDates {
+  visitDate: LocalDate | null;
+  visitWindowStart: LocalDate | null;
+  visitWindowEnd: LocalDate | null;
+  receivedAt: LocalDate | null;
+  draftDeadline: LocalDate | null;
+  publishAt: LocalDate | null;
+  /** Resolves deadlines and payment dates into the same year as the dates above. */
+  closingSearch: DateSearch;
+}
+
+/** The nearest closing date fixes the year for the whole campaign. */
+function findAnchorDate(
+  campaign: StatedCampaign,
+  search: DateSearch,
+): LocalDate | null {
+  const closingDates = [
+    campaign.reviewDeadline.date,
+    ...campaign.reviewTargets.map(target => target.deadline.date),
+    campaign.publishAt,
+    campaign.visitWindowEnd,
+  ].flatMap(stated => resolveDate(stated, search) ?? []);
+  return closingDates.sort()[0] ?? null;
+}
+
+/** Resolves a date that precedes `end`, even when that puts it before today. */
+function resolveDateBefore(
+  stated: StatedDate | null,
+  end: LocalDate | null,
+  search: DateSearch,
+): LocalDate | null {
+  const nextDate = resolveDate(stated, search);
+  if (
+    end === null ||
+    (stated?.month === null && nextDate !== null && nextDate <= end)
+  ) {
+    return nextDate;
+  }
+  return resolveDate(stated, {
+    ...search,
+    yearSearchStart: shiftDate(end, -MAX_CERTAIN_LEAD_DAYS),
+    monthSearchStart: shiftDate(end, 1 - SHORTEST_MONTH_DAYS),
+  });
+}
+
+export function includeRecentPast(
+  search: DateSearch,
+  date: LocalDate,
+): DateSearch {
+  return {...search, yearSearchStart: shiftDate(date, -RECENT_PAST_DAYS)};
+}
+
+export function resolveEventDates(
+  campaign: StatedCampaign,
+  search: DateSearch,
+): EventDates {
+  // In "10월 28일 방문, 후기는 5일까지" the deadline's month follows from the visit.
+  const isVisitDayOnly =
+    campaign.visitAt?.month === null && campaign.visitAt.day !== null;
+  const visitSearch = isVisitDayOnly
+    ? search
+    : includeRecentPast(search, search.today);
+  const afterVisitSearch = {
+    ...search,
+    monthSearchStart: resolveDate(campaign.visitAt, visitSearch) ?? undefined,
+  };
+  const anchorDate = findAnchorDate(campaign, afterVisitSearch);
+  const closingSearch =
+    anchorDate === null
+      ? afterVisitSearch
+      : includeRecentPast(afterVisitSearch, anchorDate);
+
+  const visitWindowEnd = resolveDate(campaign.visitWindowEnd, closingSearch);
+  const windowStart = resolveDateBefore(
+    campaign.visitWindowStart,
+    visitWindowEnd,
+    search,
+  );
+  const isWindowReversed =
+    windowStart !== null &&
+    visitWindowEnd !== null &&
+    windowStart > visitWindowEnd;
+
+  return {
+    visitDate: resolveDateBefore(campaign.visitAt, anchorDate, search),
+    visitWindowStart: isWindowReversed ? null : windowStart,
+    visitWindowEnd,
+    // A notice usually reports a receipt that has already happened.
+    receivedAt: resolveDateBefore(
+      campaign.receivedAt,
+      anchorDate,
+      includeRecentPast(search, search.today),
+    ),
+    draftDeadline: resolveDateBefore(
+      campaign.draftDeadline,
+      anchorDate,
+      search,
+    ),
+    publishAt: resolveDate(campaign.publishAt, closingSearch),
+    closingSearch,
+  };
+}

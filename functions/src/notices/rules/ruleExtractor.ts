@@ -1,0 +1,5 @@
+import type {NoticeExtractor} from '../noticeExtractor';
+
+export const ruleExtractor: NoticeExtractor = {
+  extractCampaigns: async () => [],
+};
