@@ -1,0 +1,4 @@
+import {PreviewPage} from './panel/PreviewPage';
+import {renderPage} from './renderPage';
+
+renderPage(<PreviewPage />);
