@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type {Campaign, CampaignChild, RemovedChild} from './campaign';
 import {deriveReviewDeadline} from './campaignDates';
 import type {Timestamp} from './dates';
+import {MAX_REMOVED_CHILD_COUNT} from './limits';
 import {deriveStatus} from './status';
 
 interface Revisable {
@@ -9,8 +10,8 @@ interface Revisable {
 }
 
 /** Always later than `previous`, so that a wrong device clock cannot lock a record. */
-function getEditTimestamp(previous: Revisable, now: Timestamp): Timestamp {
-  return Math.max(now, previous.updatedAt + 1);
+function getEditTimestamp(previous: Timestamp, now: Timestamp): Timestamp {
+  return Math.max(now, previous + 1);
 }
 
 /** Returns `edited` with a new `updatedAt`, or `previous` when nothing changed. */
@@ -21,24 +22,58 @@ export function reviseRecord<Item extends Revisable>(
 ): Item {
   return isEqual(previous, {...edited, updatedAt: previous.updatedAt})
     ? previous
-    : {...edited, updatedAt: getEditTimestamp(previous, now)};
+    : {...edited, updatedAt: getEditTimestamp(previous.updatedAt, now)};
 }
 
 function reviseChildren<Child extends CampaignChild>(
   previousChildren: Child[],
   editedChildren: Child[],
+  removedChildren: RemovedChild[],
   now: Timestamp,
 ): Child[] {
   return editedChildren.map(child => {
     const previous = previousChildren.find(({id}) => id === child.id);
-    return previous
-      ? reviseRecord(previous, child, now)
-      : {...child, updatedAt: now};
+    if (previous) {
+      return reviseRecord(previous, child, now);
+    }
+    const removal = removedChildren.find(({id}) => id === child.id);
+    const updatedAt = removal ? getEditTimestamp(removal.deletedAt, now) : now;
+    return {...child, updatedAt};
   });
 }
 
 export function listChildren(campaign: Campaign): CampaignChild[] {
   return [...campaign.reviewTargets, ...campaign.payments];
+}
+
+/** Maps each child's id to the time of its latest edit or of its removal. */
+export function getChildTimestamps(campaign: Campaign): Map<string, Timestamp> {
+  const timestamps = new Map<string, Timestamp>();
+  for (const {id, deletedAt} of campaign.removedChildren) {
+    timestamps.set(id, deletedAt);
+  }
+  for (const {id, updatedAt} of listChildren(campaign)) {
+    timestamps.set(id, updatedAt);
+  }
+  return timestamps;
+}
+
+/** Returns the time of the latest change to the campaign's own fields or to a child. */
+export function getLatestTimestamp(campaign: Campaign): Timestamp {
+  return Math.max(campaign.updatedAt, ...getChildTimestamps(campaign).values());
+}
+
+/** Drops the oldest removals beyond `MAX_REMOVED_CHILD_COUNT`. */
+export function trimRemovedChildren(removals: RemovedChild[]): RemovedChild[] {
+  if (removals.length <= MAX_REMOVED_CHILD_COUNT) {
+    return removals;
+  }
+  return [...removals]
+    .sort(
+      (left, right) =>
+        left.deletedAt - right.deletedAt || (left.id < right.id ? -1 : 1),
+    )
+    .slice(-MAX_REMOVED_CHILD_COUNT);
 }
 
 function listRemovedChildren(
@@ -47,9 +82,16 @@ function listRemovedChildren(
   now: Timestamp,
 ): RemovedChild[] {
   const remainingIds = new Set(listChildren(edited).map(child => child.id));
-  return listChildren(previous)
-    .filter(child => !remainingIds.has(child.id))
-    .map(child => ({id: child.id, deletedAt: getEditTimestamp(child, now)}));
+  const candidates = [
+    ...previous.removedChildren,
+    ...listChildren(previous).map(({id, updatedAt}) => ({
+      id,
+      deletedAt: getEditTimestamp(updatedAt, now),
+    })),
+  ];
+  return trimRemovedChildren(
+    candidates.filter(({id}) => !remainingIds.has(id)),
+  );
 }
 
 /**
@@ -72,12 +114,22 @@ export function reviseCampaign(
   };
   const revised: Campaign = {
     ...reviseRecord(previous, withEditedOwnFields, now),
-    reviewTargets: reviseChildren(reviewTargets, edited.reviewTargets, now),
-    payments: reviseChildren(payments, edited.payments, now),
-    removedChildren: [
-      ...removedChildren,
-      ...listRemovedChildren(previous, edited, now),
-    ],
+    reviewTargets: reviseChildren(
+      reviewTargets,
+      edited.reviewTargets,
+      removedChildren,
+      now,
+    ),
+    payments: reviseChildren(payments, edited.payments, removedChildren, now),
+    removedChildren: listRemovedChildren(previous, edited, now),
   };
-  return {...revised, status: deriveStatus(revised)};
+  return {
+    ...revised,
+    status: deriveStatus(revised),
+    // `mergeCampaigns` restores a deleted campaign that has a later child.
+    updatedAt:
+      revised.deletedAt === null
+        ? revised.updatedAt
+        : getLatestTimestamp(revised),
+  };
 }

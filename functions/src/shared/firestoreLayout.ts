@@ -11,6 +11,9 @@ import type {SyncRecord} from '../../../lib/Domain/records';
 export interface UserDocument extends Partial<AccountStatus> {
   sequence?: number;
   purgedSequence?: number;
+  recordCount?: number;
+  /** The size of the largest record ever stored; it bounds the size of a page. */
+  largestRecordByteCount?: number;
   /** When `sendDigest` next has work for this user; `null` when it has none. */
   nextDigestAt?: Timestamp | null;
 }
@@ -50,12 +53,18 @@ export function getRecordsCollection(
   ) as CollectionReference<RecordDocument>;
 }
 
+export function getDeletionMarkersCollection(
+  firestore: Firestore,
+): CollectionReference {
+  return firestore.collection('deletedUsers');
+}
+
 /** Exists from the start of an account's deletion until its ID tokens have expired. */
 export function getDeletionMarkerReference(
   firestore: Firestore,
   userId: string,
 ): DocumentReference {
-  return firestore.collection('deletedUsers').doc(userId);
+  return getDeletionMarkersCollection(firestore).doc(userId);
 }
 
 export function parseRecordDocument(document: RecordDocument): SyncRecord {

@@ -14,7 +14,7 @@ export const SYNC_CHECKPOINT_KEY = 'syncCheckpoint';
 
 const FORMAT_VERSION = '1';
 const FORMAT_VERSION_KEY = 'formatVersion';
-const QUARANTINE_KEY_PREFIX = 'quarantine:';
+export const QUARANTINE_KEY_PREFIX = 'quarantine:';
 const RECORD_KEY_PATTERN = /^(profile|campaign|weddingItem):/;
 
 // AsyncStorage turns a batch into one SQL IN list, and SQLite limits its length.
