@@ -73,6 +73,11 @@ export function createPreviewDevice(): PreviewDevice {
     notifications: createBrowserNotifications(store, events.reminder.subscribe),
     openStorage,
     push,
+    widget: {
+      async publishSnapshot(widgetSnapshot) {
+        store.setState({widgetSnapshot});
+      },
+    },
   };
   const devCallables = createDevCallables(client.functions);
   return {dependencies, devCallables, events, lifecycle, push, store};
