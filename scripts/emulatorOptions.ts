@@ -1,3 +1,4 @@
+import {EMULATOR_PROJECT_ID} from '../dev/emulatorClient';
 import {getFunctionsBuildOptions} from './functionsBuildOptions';
 
 export const DEV_FUNCTIONS_BUILD_OPTIONS = getFunctionsBuildOptions(
@@ -7,9 +8,13 @@ export const DEV_FUNCTIONS_BUILD_OPTIONS = getFunctionsBuildOptions(
 
 export const EMULATOR_ARGUMENTS = [
   '--config=firebase.dev.json',
-  '--project=demo-magamkok',
+  `--project=${EMULATOR_PROJECT_ID}`,
   '--only=auth,firestore,functions',
 ];
 
-// Stops the Google auth library from probing for a cloud metadata server.
-export const EMULATOR_ENVIRONMENT = {METADATA_SERVER_DETECTION: 'none'};
+export const EMULATOR_ENVIRONMENT = {
+  // In seconds. The default of 10 is too short to load the functions on a busy machine.
+  FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+  // Stops the Google auth library from probing for a cloud metadata server.
+  METADATA_SERVER_DETECTION: 'none',
+};
