@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type {Dependencies} from '../../../types/dependencies';
 import {
   createBlankCampaign,
@@ -39,6 +40,15 @@ function requireRecord<Item>(
   return record;
 }
 
+function isUnchanged(state: RecordState, {type, data}: SyncRecord): boolean {
+  const storedData = {
+    profile: state.profile,
+    campaign: state.campaigns.get(data.id),
+    weddingItem: state.weddingItems.get(data.id),
+  }[type];
+  return isEqual(storedData, data);
+}
+
 export function createRecordEditor(
   userId: string,
   records: RecordStore,
@@ -52,7 +62,10 @@ export function createRecordEditor(
     return records.writeRecords(state => {
       const record = buildRecord(state, clock.getNow());
       syncRecordSchema.assert(record);
-      return {writes: [{record, isDirty: true}]};
+      // A dirty record is uploaded even after a purge, so only a real edit may set the flag.
+      return {
+        writes: isUnchanged(state, record) ? [] : [{record, isDirty: true}],
+      };
     });
   }
 

@@ -56,7 +56,9 @@ export async function openRecordStore(
       enqueue(async () => {
         const removals = selectRecords(state.getState());
         await removeKeys(storage, removals.map(getRecordKey));
-        state.setState(applyRecordChanges(state.getState(), [], removals));
+        if (removals.length > 0) {
+          state.setState(applyRecordChanges(state.getState(), [], removals));
+        }
       }),
   };
 }

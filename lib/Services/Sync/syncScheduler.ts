@@ -50,9 +50,11 @@ export function startSyncScheduler(
 
   function handleRecordChange(): void {
     clearTimeout(debounceTimer);
-    if (hasUnsentEdits(store)) {
-      debounceTimer = setTimeout(requestSyncIfOnline, EDIT_DEBOUNCE_MS);
-    }
+    debounceTimer = setTimeout(() => {
+      if (hasUnsentEdits(store)) {
+        requestSyncIfOnline();
+      }
+    }, EDIT_DEBOUNCE_MS);
   }
 
   function handleNetworkChange(isNowOnline: boolean): void {
