@@ -1,45 +1,48 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
-
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import {useEffect, useState} from 'react';
+import type {ReactElement} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import type {FallbackProps} from 'react-error-boundary';
+import {StatusBar} from 'react-native';
 import {
+  initialWindowMetrics,
   SafeAreaProvider,
-  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import {FeedbackProvider} from './components/App/FeedbackProvider';
+import {RecoveryView} from './components/App/RecoveryView';
+import {AppServicesContext} from './lib/Hooks/useAppServices';
+import {useTheme} from './lib/Hooks/useTheme';
+import {createAppServices} from './lib/Services/appServices';
+import {RootNavigator} from './navigation/RootNavigator';
+import type {Dependencies} from './types/dependencies';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+interface AppProps {
+  dependencies: Dependencies;
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
+function RenderErrorView({resetErrorBoundary}: FallbackProps): ReactElement {
+  return <RecoveryView cause="renderFailed" onRetry={resetErrorBoundary} />;
 }
 
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
+export function App({dependencies}: AppProps): ReactElement {
+  const [services] = useState(() => createAppServices(dependencies));
+  const {isDark} = useTheme();
 
-export default App;
+  useEffect(() => services.start(), [services]);
+
+  return (
+    <AppServicesContext value={services}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        <ErrorBoundary
+          FallbackComponent={RenderErrorView}
+          onError={error =>
+            dependencies.logger.logError('Render failed', error)
+          }>
+          <FeedbackProvider>
+            <RootNavigator />
+          </FeedbackProvider>
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </AppServicesContext>
+  );
+}

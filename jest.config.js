@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__'],
+  setupFiles: ['<rootDir>/__tests__/support/setupLibraries.ts'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testPathIgnorePatterns: ['/__tests__/(server|e2e)/'],
   testTimeout: 60_000,

@@ -42,3 +42,17 @@ export function hasDateInRange(campaign: Campaign, range: DateRange): boolean {
     campaign.reviewTargets.some(target => isInRange(target.deadline, range))
   );
 }
+
+export function isBeforeVisit(
+  deadline: LocalDate | null,
+  visitDate: LocalDate | null,
+): boolean {
+  return deadline !== null && visitDate !== null && deadline < visitDate;
+}
+
+export function hasDeadlineBeforeVisit(campaign: Campaign): boolean {
+  return [
+    deriveReviewDeadline(campaign),
+    ...campaign.reviewTargets.map(target => target.deadline),
+  ].some(deadline => isBeforeVisit(deadline, getVisitDate(campaign)));
+}

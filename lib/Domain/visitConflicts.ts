@@ -1,31 +1,23 @@
 import type {Campaign} from './campaign';
 import {getDatePart, getTimePart, HOUR_MS, toSystemDate} from './dates';
-import type {LocalDateTime} from './dates';
+import type {LocalDateTime, LocalTime} from './dates';
 import {isOpen} from './status';
 
-export interface VisitConflict {
+interface VisitConflict {
   title: string;
-  visitAt: LocalDateTime;
+  time: LocalTime;
 }
 
 const MIN_VISIT_GAP_MS = 2 * HOUR_MS;
 
-function getStartMs(visitAt: LocalDateTime): number | null {
-  const time = getTimePart(visitAt);
-  return time === null
-    ? null
-    : toSystemDate(getDatePart(visitAt), time).getTime();
-}
-
-/** A visit without a time overlaps nothing. */
-function areOverlapping(left: LocalDateTime, right: LocalDateTime): boolean {
-  const leftMs = getStartMs(left);
-  const rightMs = getStartMs(right);
-  return (
-    leftMs !== null &&
-    rightMs !== null &&
-    Math.abs(leftMs - rightMs) < MIN_VISIT_GAP_MS
-  );
+/** Returns `null` for a visit without a time, which overlaps nothing. */
+function getVisitStart(
+  visitAt: LocalDateTime | null,
+): {time: LocalTime; startMs: number} | null {
+  const time = visitAt && getTimePart(visitAt);
+  return time
+    ? {time, startMs: toSystemDate(getDatePart(visitAt), time).getTime()}
+    : null;
 }
 
 /** Finds another open campaign whose visit is less than two hours from `visitAt`. */
@@ -34,13 +26,18 @@ export function findVisitConflict(
   visitAt: LocalDateTime,
   excludedCampaignId: string | null,
 ): VisitConflict | null {
+  const visit = getVisitStart(visitAt);
+  if (!visit) {
+    return null;
+  }
   for (const other of campaigns.filter(isOpen)) {
+    const otherVisit = getVisitStart(other.visitAt);
     if (
+      otherVisit &&
       other.id !== excludedCampaignId &&
-      other.visitAt !== null &&
-      areOverlapping(visitAt, other.visitAt)
+      Math.abs(otherVisit.startMs - visit.startMs) < MIN_VISIT_GAP_MS
     ) {
-      return {title: other.title, visitAt: other.visitAt};
+      return {title: other.title, time: otherVisit.time};
     }
   }
   return null;

@@ -1,6 +1,6 @@
 import type {Translator} from '../../locales';
 import type {AgendaItem} from '../Domain/agendaItems';
-import type {Campaign, ReviewTarget} from '../Domain/campaign';
+import type {Campaign, Payment, ReviewTarget} from '../Domain/campaign';
 import {countDaysBetween} from '../Domain/dates';
 import type {LocalDate} from '../Domain/dates';
 import {getFulfillment, isTargetPosted} from '../Domain/status';
@@ -58,4 +58,27 @@ export function describeAgendaItem(
     t(`agenda.event.${item.event}`),
     item.time && formatTime(item.time),
   ]);
+}
+
+export function describeExpectedDate(
+  {expectedAt}: Pick<Payment, 'expectedAt'>,
+  {t, formatDate}: Localizer,
+): string {
+  return expectedAt === null
+    ? t('campaign.paymentUndated')
+    : t('campaign.paymentExpected', {date: formatDate(expectedAt)});
+}
+
+export function describeVisitWindow(
+  campaign: Pick<Campaign, 'visitWindowStart' | 'visitWindowEnd'>,
+  {formatDate}: Localizer,
+): string | null {
+  const bounds = [campaign.visitWindowStart, campaign.visitWindowEnd];
+  if (bounds.every(date => date === null)) {
+    return null;
+  }
+  return bounds
+    .map(date => (date === null ? '' : formatDate(date)))
+    .join(' ~ ')
+    .trim();
 }

@@ -21,4 +21,6 @@ export const agenda: typeof ko.agenda = {
   },
   todo: 'To do',
   done: 'Done',
+  overdueCount: '{{overdueCount}} overdue',
+  nothingDue: 'Nothing due today.',
 };

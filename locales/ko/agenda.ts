@@ -19,4 +19,6 @@ export const agenda = {
   },
   todo: '할 일',
   done: '완료',
+  overdueCount: '기한 지남 {{overdueCount}}건',
+  nothingDue: '오늘 할 일이 없어요.',
 };

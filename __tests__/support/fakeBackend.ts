@@ -1,0 +1,37 @@
+import {ServerError} from '../../lib/Domain/serverError';
+import {generateId} from './builders';
+import {createMemorySyncServer} from './memorySyncServer';
+
+export const PHONE_CODE = '123456';
+
+/** Accounts and callables in memory. Several test devices can share one backend. */
+export function createFakeBackend(clock) {
+  const syncServer = createMemorySyncServer(clock);
+  const accounts = [];
+
+  function addAccount(fields) {
+    const account = {id: generateId(), email: null, phone: null, ...fields};
+    accounts.push(account);
+    return account;
+  }
+
+  function findAccount(field, value) {
+    return accounts.find(account => account[field] === value);
+  }
+
+  function verifyPhoneCode(userId, {phone, code}) {
+    if (code !== PHONE_CODE) {
+      throw new ServerError('wrongCode', 'code does not match');
+    }
+    const owner = findAccount('phone', phone);
+    if (userId && owner && owner.id !== userId) {
+      throw new ServerError('phoneInUse', 'phone belongs to another account');
+    }
+    const account = findAccount('id', userId) ?? owner ?? addAccount({});
+    account.phone = phone;
+    syncServer.setAccountStatus(account.id, {verifiedPhone: phone});
+    return {customToken: account.id};
+  }
+
+  return {syncServer, addAccount, findAccount, verifyPhoneCode};
+}

@@ -1,0 +1,12 @@
+import {createContext, useContext} from 'react';
+import type {Session} from '../Services/Session/session';
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  const session = useContext(SessionContext);
+  if (!session) {
+    throw new Error('useSession requires a signed-in user');
+  }
+  return session;
+}

@@ -1,0 +1,32 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useFeedback} from './useFeedback';
+import {useLocalizer} from './useLocalizer';
+
+/** Asks before leaving an edited form. Returns the function that leaves it after a save. */
+export function useUnsavedChangesGuard(isEdited: boolean): () => void {
+  const navigation = useNavigation();
+  const {askConfirmation} = useFeedback();
+  const {t} = useLocalizer();
+  const isSavedRef = useRef(false);
+
+  usePreventRemove(isEdited, async ({data}) => {
+    const canLeave =
+      isSavedRef.current ||
+      (await askConfirmation({
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        isDestructive: true,
+      }));
+    if (canLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return () => {
+    isSavedRef.current = true;
+    navigation.goBack();
+  };
+}

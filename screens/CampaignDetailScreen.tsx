@@ -1,0 +1,3 @@
+export function CampaignDetailScreen(): null {
+  return null;
+}

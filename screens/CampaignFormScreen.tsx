@@ -1,0 +1,3 @@
+export function CampaignFormScreen(): null {
+  return null;
+}

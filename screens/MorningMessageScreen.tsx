@@ -1,0 +1,3 @@
+export function MorningMessageScreen(): null {
+  return null;
+}

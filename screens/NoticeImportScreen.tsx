@@ -1,0 +1,3 @@
+export function NoticeImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecentlyDeletedScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeddingItemFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeddingScreen(): null {
+  return null;
+}
