@@ -1,0 +1,27 @@
+import type {Unsubscribe} from '../../types/gateways';
+
+interface EventBuffer<Value> {
+  emit(value: Value): void;
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+}
+
+/** Holds values emitted while nothing is subscribed, and delivers them to the next listener. */
+export function createEventBuffer<Value>(): EventBuffer<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  const pendingValues: Value[] = [];
+  return {
+    emit(value) {
+      if (listeners.size === 0) {
+        pendingValues.push(value);
+      }
+      listeners.forEach(listener => listener(value));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      pendingValues.splice(0).forEach(value => listener(value));
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}
