@@ -1,3 +1,46 @@
 import type * as ko from '../ko';
 
-export const wedding: typeof ko.wedding = {};
+export const wedding: typeof ko.wedding = {
+  date: 'Wedding date',
+  setDate: 'Set the wedding date',
+  setDateHint: 'Count down to the day',
+  dateCleared: 'Wedding date cleared',
+  spending: 'Spent / budget',
+  overBudget: '{{amount}} over budget',
+  saved: 'Saved by campaigns',
+  emptyHint:
+    'Tap a category to add something to prepare. Link a sponsored item to its campaign.',
+  progress: '{{doneCount}} / {{itemCount}} · {{donePercent}}%',
+  progressOf: '{{category}} progress',
+  add: 'Add item',
+  addTo: 'Add item to {{category}}',
+  itemBudget: 'Budget {{amount}}',
+  itemCost: 'Spent {{amount}}',
+  openCampaign: 'Open campaign {{title}}',
+  linkedItems: 'Linked wedding items',
+  deleted: 'Item deleted',
+  form: {
+    createTitle: 'New wedding item',
+    editTitle: 'Wedding item',
+    title: 'Title',
+    titlePlaceholder: 'e.g. Book a dress tour',
+    category: 'Category',
+    done: 'Done',
+    dueAt: 'Due date',
+    budget: 'Budget',
+    actualCost: 'Actual cost',
+    campaign: 'Linked campaign',
+    campaignHint: "The campaign's value received counts as money saved.",
+    chooseCampaign: 'Choose a campaign',
+    saveAndContinue: 'Save and add next',
+    added: 'Added: {{title}}',
+  },
+  picker: {
+    noCampaigns: 'You have no campaigns yet. Add one on the Campaigns tab.',
+    noMatch: 'No campaign matches. Try another search.',
+  },
+  missing: {
+    title: 'This item was deleted',
+    message: 'You can add a new one on the Wedding tab.',
+  },
+};
