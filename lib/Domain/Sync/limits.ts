@@ -6,7 +6,7 @@ export const MAX_RECORD_BYTE_COUNT = 500_000;
 /** Includes soft-deleted records until they are purged. */
 export const MAX_USER_RECORD_COUNT = 20_000;
 
-export const MAX_PAGE_RECORD_COUNT = 500;
+export const MAX_PAGE_RECORD_COUNT = 400;
 /** Firestore limits a transaction to 10 MiB, including the documents that it deletes. */
 export const MAX_PAGE_BYTE_COUNT = 8_000_000;
 

@@ -2,7 +2,9 @@ import {type} from 'arktype';
 import type {AccountStatus} from '../accountStatus';
 import type {SyncRecord} from '../records';
 
-const sequenceSchema = type('number.integer >= 0');
+const sequenceSchema = type('number.integer >= 0').atMost(
+  Number.MAX_SAFE_INTEGER,
+);
 
 export const syncCursorSchema = type({
   '+': 'reject',

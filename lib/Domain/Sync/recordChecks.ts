@@ -7,6 +7,14 @@ import {
   MAX_REJECTION_REASON_LENGTH,
 } from './limits';
 
+// The union's own error message also lists the branches of the other record types.
+const SCHEMAS_BY_RECORD_TYPE = new Map<unknown, (value: unknown) => unknown>(
+  ['profile', 'campaign', 'weddingItem'].map(recordType => [
+    recordType,
+    syncRecordSchema.extract({type: type.unit(recordType)}),
+  ]),
+);
+
 export function isSoftDeleted(record: SyncRecord): boolean {
   return record.type !== 'profile' && record.data.deletedAt !== null;
 }
@@ -23,8 +31,10 @@ export function findRecordViolation(value: unknown): string | null {
   if (sizeViolation !== null) {
     return sizeViolation;
   }
-  const result = syncRecordSchema(value);
+  const recordType = (value as {type?: unknown} | null)?.type;
+  const schema = SCHEMAS_BY_RECORD_TYPE.get(recordType) ?? syncRecordSchema;
+  const result = schema(value);
   return result instanceof type.errors
-    ? result.issues[0].message.slice(0, MAX_REJECTION_REASON_LENGTH)
+    ? result.summary.slice(0, MAX_REJECTION_REASON_LENGTH)
     : null;
 }

@@ -93,8 +93,8 @@ test('rejects the second copy of a record in one push', async () => {
 });
 
 test.each([
-  ['title', {title: 'x'.repeat(121)}, /title.*120/],
-  ['keywords', {keywords: Array(51).fill('keyword')}, /keywords.*50/],
+  ['title', {title: 'x'.repeat(121)}, /^data.title.*120/],
+  ['keywords', {keywords: Array(51).fill('keyword')}, /^data.keywords.*50/],
   ['record', {notes: 'x'.repeat(MAX_RECORD_BYTE_COUNT)}, /500000 bytes/],
 ])('names the limit of an oversized %s', async (_, fields, expectedReason) => {
   const {rejections} = await pushCampaigns(buildCampaign(fields));
