@@ -25,9 +25,12 @@ function isQuoted(quote: string, textKey: string): boolean {
 }
 
 /** Catches a real phrase that is offered as evidence for another day. */
-function isDayQuoted({day, isMonthEnd, quote}: StatedDate): boolean {
+function isDayQuoted({day, isMonthEnd, dayOffset, quote}: StatedDate): boolean {
   const numbers = quote.match(/\d{1,2}/g)?.map(Number) ?? [];
-  return day === null || isMonthEnd || numbers.includes(day);
+  // With a dayOffset the quote is the period, and the day is written elsewhere.
+  return (
+    day === null || isMonthEnd || Boolean(dayOffset) || numbers.includes(day)
+  );
 }
 
 function checkDate(

@@ -66,9 +66,12 @@ export function resolveDeadlines(
   events: EventDates,
 ): Deadlines {
   const sharedDeadline = resolveDeadline(campaign.reviewDeadline, events);
-  const targetDeadlines = campaign.reviewTargets.map(
-    target => resolveDeadline(target.deadline, events) ?? sharedDeadline,
-  );
+  const targetDeadlines = campaign.reviewTargets.map(target => {
+    const own = resolveDeadline(target.deadline, events);
+    return own === null || (own.date === null && sharedDeadline?.date)
+      ? sharedDeadline
+      : own;
+  });
   const latest =
     targetDeadlines
       .flatMap(deadline => deadline ?? [])

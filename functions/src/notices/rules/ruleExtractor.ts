@@ -1,5 +1,19 @@
-import type {NoticeExtractor} from '../noticeExtractor';
+import type {NoticeExtractor, StatedCampaign} from '../noticeExtractor';
+import {isCampaign} from './campaignEvidence';
+import {readLines} from './layout/readLines';
+import {splitSentences} from './layout/splitSentences';
+import {findMentions, joinProse} from './mentions/findMentions';
+import {readCampaign} from './readCampaign';
+import {splitCampaigns} from './splitCampaigns';
 
-export const ruleExtractor: NoticeExtractor = {
-  extractCampaigns: async () => [],
-};
+async function extractCampaigns(text: string): Promise<StatedCampaign[]> {
+  const sentences = splitSentences(readLines(text)).map(findMentions);
+  const listedCampaigns = splitCampaigns(sentences);
+  if (listedCampaigns) {
+    return listedCampaigns;
+  }
+  const campaign = readCampaign(sentences);
+  return isCampaign(campaign, joinProse(sentences)) ? [campaign] : [];
+}
+
+export const ruleExtractor: NoticeExtractor = {extractCampaigns};

@@ -1,0 +1,33 @@
+import type {CampaignKind} from '../../../../../lib/Domain/campaign';
+import {
+  ARTICLE_PATTERN,
+  DELIVERY_PATTERN,
+  EXPERIENCE_PATTERN,
+  SELECTION_PATTERN,
+  SITE_NAME_PATTERN,
+  SPONSORSHIP_PATTERN,
+  VISIT_OFFER_PATTERN,
+} from '../vocabulary/campaigns';
+
+/** Returns `null` when `prose` has no word that tells the kinds apart. */
+export function readKind(
+  prose: string,
+  hasVisit: boolean,
+): CampaignKind | null {
+  if (ARTICLE_PATTERN.test(prose) && !hasVisit) {
+    return 'articlePublish';
+  }
+  if (EXPERIENCE_PATTERN.test(prose) || SITE_NAME_PATTERN.test(prose)) {
+    return 'experience';
+  }
+  const isDelivered = !hasVisit && DELIVERY_PATTERN.test(prose);
+  if (SPONSORSHIP_PATTERN.test(prose)) {
+    return hasVisit || (!isDelivered && VISIT_OFFER_PATTERN.test(prose))
+      ? 'visitSponsor'
+      : 'productSponsor';
+  }
+  if (SELECTION_PATTERN.test(prose)) {
+    return 'experience';
+  }
+  return isDelivered ? 'productSponsor' : null;
+}

@@ -1,0 +1,104 @@
+import type {LocalTime} from '../../../../../lib/Domain/dates';
+import type {StatedDate} from '../../noticeExtractor';
+import {isCalendarDay} from '../mentions/findDays';
+import type {Mention, ParsedSentence} from '../mentions/findMentions';
+import {NON_VISIT_TIME_PATTERN} from '../vocabulary/dates';
+import {filterDates, toStatedDate} from './assignDateRoles';
+import type {AssignedDate} from './assignDateRoles';
+
+const MAX_TIME_DISTANCE_SENTENCES = 3;
+
+/** Zero for a date that has neither a visit label nor a time. */
+function scoreVisit({isRevision, isLabelled, value}: AssignedDate): number {
+  const evidenceCount = Number(isLabelled) + Number(Boolean(value.parts.time));
+  return isRevision ? 3 : evidenceCount;
+}
+
+/** Beside a visit window, "토요일 17시 이후 방문" states opening hours and not a booking. */
+function isOpeningHours(
+  {value, label}: AssignedDate,
+  hasWindow: boolean,
+): boolean {
+  const isBareWeekday =
+    !isCalendarDay(value.parts) &&
+    !('weekOffset' in value.parts) &&
+    'weekday' in value.parts;
+  return (
+    isBareWeekday &&
+    (label?.value === 'window' ||
+      (hasWindow && !(label?.value === 'booking' && value.parts.time)))
+  );
+}
+
+/** Of equally likely dates the last wins, because a conversation ends on the agreed one. */
+export function selectVisit(
+  dates: AssignedDate[],
+  minScore: number,
+): AssignedDate | null {
+  const hasWindow = filterDates(dates, 'window').length > 0;
+  const candidates = filterDates(dates, 'visit').filter(
+    date => scoreVisit(date) >= minScore && !isOpeningHours(date, hasWindow),
+  );
+  const lastChatProposal = candidates.findLast(
+    date =>
+      date.sentence.speaker !== null &&
+      (date.value.parts.time || date.isRevision),
+  );
+  return (
+    lastChatProposal ??
+    candidates
+      .sort((left, right) => scoreVisit(left) - scoreVisit(right))
+      .at(-1) ??
+    null
+  );
+}
+
+function isVisitTime({
+  isSuperseded,
+  clauseBefore,
+  clauseAfter,
+  sentence,
+}: Mention<LocalTime>): boolean {
+  return (
+    !isSuperseded &&
+    !NON_VISIT_TIME_PATTERN.test(
+      `${sentence.heading} ${clauseBefore} ${clauseAfter.slice(0, 8)}`,
+    )
+  );
+}
+
+function findVisitTime(
+  visit: AssignedDate,
+  dates: AssignedDate[],
+  sentences: ParsedSentence[],
+): LocalTime | null {
+  const laterTimes = sentences
+    .flatMap(sentence => sentence.times)
+    .filter(
+      time => time.sentenceIndex >= visit.sentenceIndex && isVisitTime(time),
+    );
+  const correctedTime = laterTimes.findLast(time => time.isRevision);
+  const nearbyTime = laterTimes.find(
+    time =>
+      time.sentenceIndex - visit.sentenceIndex <= MAX_TIME_DISTANCE_SENTENCES,
+  );
+  // A visit that moves to another day keeps its time unless a new one is given.
+  const earlierVisit = visit.isRevision
+    ? dates.findLast(date => date.role === 'visit' && date.value.parts.time)
+    : null;
+  return (
+    correctedTime?.value ??
+    visit.value.parts.time ??
+    nearbyTime?.value ??
+    earlierVisit?.value.parts.time ??
+    null
+  );
+}
+
+export function readVisit(
+  visit: AssignedDate,
+  dates: AssignedDate[],
+  sentences: ParsedSentence[],
+): StatedDate {
+  return {...toStatedDate(visit), time: findVisitTime(visit, dates, sentences)};
+}

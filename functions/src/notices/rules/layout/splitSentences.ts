@@ -1,0 +1,87 @@
+import {DATE_LABELS} from '../vocabulary/dates';
+import {
+  BULLET_MARKER_PATTERN,
+  NUMBER_MARKER_PATTERN,
+  SENTENCE_BREAK_PATTERN,
+} from '../vocabulary/layout';
+import type {Line} from './readLines';
+
+export interface Sentence extends Line {
+  /** What the sentence starts; `null` inside a line. */
+  opens: 'tableRow' | 'numberedItem' | 'bulletItem' | 'line' | null;
+  /** The column header or the short line above, which labels a value that stands alone. */
+  heading: string;
+}
+
+const MAX_HEADING_LENGTH = 20;
+const MIN_COLUMN_COUNT = 3;
+
+function isHeading(text: string): boolean {
+  return text.length <= MAX_HEADING_LENGTH && !/\d|: ?\S/.test(text);
+}
+
+function splitCells(text: string): string[] {
+  return text
+    .replace(/^\||\|$/g, '')
+    .split(/[\t|]| \/ /)
+    .map(cell => cell.trim());
+}
+
+function isTableHeader(cells: string[]): boolean {
+  return (
+    cells.length >= MIN_COLUMN_COUNT &&
+    cells.every(isHeading) &&
+    cells.some(
+      cell => /기간|일$|date/i.test(cell) || DATE_LABELS.deadline.test(cell),
+    )
+  );
+}
+
+function getLineOpening(text: string): Sentence['opens'] {
+  if (NUMBER_MARKER_PATTERN.test(text)) {
+    return 'numberedItem';
+  }
+  return BULLET_MARKER_PATTERN.test(text) ? 'bulletItem' : 'line';
+}
+
+function removeListMarker(text: string): string {
+  return text
+    .replace(NUMBER_MARKER_PATTERN, '')
+    .replace(BULLET_MARKER_PATTERN, '');
+}
+
+function splitLine(line: Line, previousText: string): Sentence[] {
+  return removeListMarker(line.text)
+    .split(SENTENCE_BREAK_PATTERN)
+    .filter(text => text !== '')
+    .map((text, index) => ({
+      ...line,
+      text,
+      opens: index === 0 ? getLineOpening(line.text) : null,
+      heading: index === 0 && isHeading(previousText) ? previousText : '',
+    }));
+}
+
+/** Splits prose into sentences and table rows into cells. */
+export function splitSentences(lines: Line[]): Sentence[] {
+  let headers: string[] = [];
+  return lines.flatMap((line, lineIndex): Sentence[] => {
+    const cells = splitCells(line.text);
+    if (isTableHeader(cells)) {
+      headers = cells;
+      return [];
+    }
+    if (cells.length < MIN_COLUMN_COUNT || cells.length > headers.length) {
+      return splitLine(
+        line,
+        removeListMarker(lines[lineIndex - 1]?.text ?? ''),
+      );
+    }
+    return cells.map((text, index) => ({
+      ...line,
+      text,
+      opens: index === 0 ? 'tableRow' : null,
+      heading: headers[index],
+    }));
+  });
+}

@@ -1,0 +1,204 @@
+import type {ParsedResult} from 'chrono-node';
+import {countDaysBetween, toLocalDate} from '../../../../../lib/Domain/dates';
+import type {StatedDate} from '../../noticeExtractor';
+import {findTokens, mergeAdjacentTokens, removeOverlaps} from '../textSpans';
+import type {Token, TokenRule} from '../textSpans';
+import {parseWithChrono, REFERENCE_DATE} from './parseWithChrono';
+
+/** Only the parts that are written. */
+export type DateParts = Partial<Omit<StatedDate, 'quote' | 'writtenOn'>>;
+
+const WEEKDAYS = '일월화수목금토';
+const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
+  ' ',
+);
+
+// A number pair before one of these is a measurement or a ratio: "1.2 L", "3/4 full".
+const UNIT = String.raw`(?![.,/-]?\d|:\d\d| ?(?:%|(?:[kmc]?[glm]|oz|mb|gb|sec|min|hours?|stars?|full|cups?|inch\w*)\b|(?:배|점|장|개|명|인치|리터|컵|초|분|층|평|비율|정도|시간|스푼|키로)(?:[은는이가을를로의씩만]|으로)?(?![가-힣])))`;
+const NUMBER_START = String.raw`(?<![\dA-Za-z]|\d[.,/:])`;
+const WEEKDAY_SUFFIX_PATTERN =
+  /^\.? ?(?:[([] ?([일월화수목금토])(?:요일)? ?[)\]]|([일월화수목금토])(?=까지|[^가-힣]|$))/;
+const SAME_DAY_GAP_PATTERN = /^(?:인|,|\.| the)? ?\(?$/;
+
+function buildCalendarParts(
+  year: string | undefined,
+  month: string,
+  day: string,
+): DateParts | null {
+  const parts = {month: Number(month), day: Number(day)};
+  if (parts.month < 1 || parts.month > 12 || parts.day < 1 || parts.day > 31) {
+    return null;
+  }
+  return year ? {...parts, year: Number(year.padStart(4, '20'))} : parts;
+}
+
+function getMonthOffset(word: string): number {
+  return /다음|담|익|next/i.test(word) ? 1 : 0;
+}
+
+/** The forms that chrono's Korean and English parsers lack or misread. */
+const DAY_RULES: TokenRule<DateParts>[] = [
+  [
+    new RegExp(
+      String.raw`${NUMBER_START}(20\d\d|[2-9]\d)(?:\. ?|[/-])(\d\d?)(?:\. ?|[/-])(\d\d?)(?!\d)`,
+    ),
+    ([, year, month, day]) => buildCalendarParts(year, month, day),
+  ],
+  [
+    /(?<!\d)(\d\d)년 ?(\d\d?)월 ?(\d\d?)일/,
+    ([, year, month, day]) => buildCalendarParts(year, month, day),
+  ],
+  [
+    new RegExp(String.raw`${NUMBER_START}(\d\d?)/(\d\d?)/((?:20)?\d\d)(?!\d)`),
+    ([, month, day, year]) => buildCalendarParts(year, month, day),
+  ],
+  [
+    new RegExp(
+      String.raw`${NUMBER_START}(\d\d?)[./](\d\d?)(?:일|(?=-\d)|${UNIT})`,
+      'i',
+    ),
+    ([, month, day]) => buildCalendarParts(undefined, month, day),
+  ],
+  [
+    /(?<![\d-])(0\d|1[0-2](?=-\d\d ?(?:\(|까지)))-(\d\d)(?![\d:시-])/,
+    ([, month, day]) => buildCalendarParts(undefined, month, day),
+  ],
+  [
+    /(?<![\d.])(\d\d?)\. (\d\d?)(?=\.(?!\d)| ?\()/,
+    ([, month, day]) => buildCalendarParts(undefined, month, day),
+  ],
+  [
+    /(?<!\d)(\d\d?)월 ?(?:말일?(?!고)|마지막 ?날|(?=안에|안으로|내로|중으로))/,
+    ([, month]) => ({month: Number(month), isMonthEnd: true}),
+  ],
+  [
+    /(?:이번 ?달|이 ?달|다음 ?달|담 ?달|[당금익]월) ?(?:말일?(?!고)|마지막 ?날|(?=안에|안으로|내로|중으로|까지))|월말|말일|\bend of (?:the |this |next )?month/i,
+    ([text]) => ({monthOffset: getMonthOffset(text), isMonthEnd: true}),
+  ],
+  [
+    new RegExp(String.raw`\bend of (${MONTH_NAMES.join('|')})[a-z]*`, 'i'),
+    ([, name]) => ({
+      month: MONTH_NAMES.indexOf(name.toLowerCase()) + 1,
+      isMonthEnd: true,
+    }),
+  ],
+  [
+    /(이번 ?달|이 ?달|다음 ?달|담 ?달|[당금]월) ?(\d\d?)일/,
+    ([, word, day]) => ({monthOffset: getMonthOffset(word), day: Number(day)}),
+  ],
+  [
+    /(?<![\d./]|\d[박~-] ?|[매익]월 ?|최소 |최대 |약 )([12]?\d|3[01])일(?! ?(?:간|동안|이상|정도|전(?!까지)|차|치|분|째|권|[후뒤]|\d회)|\))/,
+    ([, day]) => ({day: Number(day)}),
+  ],
+  [
+    /(?<=\d[./]\d\d?(?:\(.\))? ?~ ?)([12]?\d|3[01])일?(?![\d./:시월년-])/,
+    ([, day]) => ({day: Number(day)}),
+  ],
+  [
+    /(?<=\bthe )(\d\d?)(?:st|nd|rd|th)\b(?! of| floor)/i,
+    ([, day]) => ({day: Number(day)}),
+  ],
+  [
+    /(?<![가-힣])낼(?: ?(모레))?(?=까지|[^가-힣]|$)|\b(day after) tomorrow/i,
+    ([, korean, english]) => ({dayOffset: korean || english ? 2 : 1}),
+  ],
+  [
+    /(?<=마감(?:일|까지)? ?)D-(\d\d?|day)/i,
+    ([, count]) => ({dayOffset: Number(count) || 0}),
+  ],
+  [
+    /(금|차|다담)주 ?([일월화수목금토])(?:요일|욜)?/,
+    ([, week, weekday]) => ({
+      weekOffset: ['금', '차', '다담'].indexOf(week),
+      weekday: WEEKDAYS.indexOf(weekday),
+    }),
+  ],
+];
+
+function readChronoDay({start, text}: ParsedResult): DateParts | null {
+  const dayOffset = countDaysBetween(REFERENCE_DATE, toLocalDate(start.date()));
+  if (start.isCertain('weekday')) {
+    const weekday = start.get('weekday');
+    if (/week(?:day|end)/i.test(text)) {
+      return null;
+    }
+    return /주|next|last|week/i.test(text)
+      ? {weekday, weekOffset: Math.floor(dayOffset / 7)}
+      : {weekday};
+  }
+  return /^(?:[가-힣]+|today|tonight|tomorrow|tmrw?|yesterday)$/i.test(text) &&
+    start.isCertain('day')
+    ? {dayOffset}
+    : null;
+}
+
+function readChronoResult(result: ParsedResult): DateParts | null {
+  const {start, text} = result;
+  if (!/\d/.test(text)) {
+    return readChronoDay(result);
+  }
+  const hasMonthName = ['월', ...MONTH_NAMES].some(name =>
+    text.toLowerCase().includes(name),
+  );
+  if (!hasMonthName || !start.isCertain('day')) {
+    return null;
+  }
+  // "Oct 6-31" is one result, and only its end can be a deadline.
+  const date = result.end ?? start;
+  return {
+    year: date.isCertain('year') ? date.get('year') : null,
+    month: date.get('month'),
+    day: date.get('day'),
+  };
+}
+
+function includeWeekdaySuffix(
+  token: Token<DateParts>,
+  text: string,
+): Token<DateParts> {
+  const match = token.value.day
+    ? WEEKDAY_SUFFIX_PATTERN.exec(text.slice(token.end))
+    : null;
+  if (!match) {
+    return token;
+  }
+  const weekday = WEEKDAYS.indexOf(match[1] ?? match[2]);
+  return {
+    ...token,
+    end: token.end + match[0].length,
+    value: {...token.value, weekday},
+  };
+}
+
+export function isCalendarDay(parts: DateParts): boolean {
+  return Boolean(parts.day || parts.isMonthEnd);
+}
+
+/** "Friday, Nov 12" and "모레(4/21)" name one day twice. */
+function mergeSameDay(
+  left: DateParts,
+  gap: string,
+  right: DateParts,
+): DateParts | null {
+  if (!SAME_DAY_GAP_PATTERN.test(gap) || (left.day && right.day)) {
+    return null;
+  }
+  if (isCalendarDay(left) || isCalendarDay(right)) {
+    const [calendarDay, alias] =
+      right.day || !isCalendarDay(left) ? [right, left] : [left, right];
+    return {weekday: alias.weekday ?? null, ...calendarDay};
+  }
+  return 'dayOffset' in left && 'weekday' in right ? left : null;
+}
+
+export function findDays(text: string): Token<DateParts>[] {
+  const tokens = removeOverlaps([
+    ...findTokens(text, DAY_RULES),
+    ...parseWithChrono(text, readChronoResult),
+  ]);
+  return mergeAdjacentTokens(
+    text,
+    removeOverlaps(tokens.map(token => includeWeekdaySuffix(token, text))),
+    mergeSameDay,
+  );
+}

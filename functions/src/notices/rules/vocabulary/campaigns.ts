@@ -1,0 +1,69 @@
+import {joinPatterns} from '../textSpans';
+
+export const SITE_NAME_PATTERN =
+  /(?<![가-힣#])(?:레뷰|REVU|강남맛집|디너의 ?여왕|리뷰노트|미블|서울오빠|리뷰플레이스|링블|티블|포블로그|체험뷰|아싸뷰|놀러와 ?체험단|모두의 ?체험단|클라우드리뷰|슈퍼멤버스|구구다스|리뷰통|체험단닷컴|가보자 ?체험단|오마이블로그|파블로 ?체험단|리뷰쉐어|스토리앤미디어|데일리뷰|블로그원정대|위블|모블)/;
+
+export const ARTICLE_PATTERN = joinPatterns(
+  /기자단|보도 ?자료|원고 ?(?:배포|배정|게재|발행|제공)|(?:완성된|첨부한|준비된|이번|드린|드리는) 원고(?![료비])|원고[는를가도랑와]? ?(?:사진 )?(?:다 |모두 |저희가 )?(?:있|드[리릴려립]|보내|전달|준비|나와)/,
+  /\b(?:press release|advertorial|guest post|pre-?written|ready-made|placement|article|(?:finished|supplied|attached) (?:copy|post|text))\b/,
+);
+
+export const EXPERIENCE_PATTERN = joinPatterns(
+  /체험단|리뷰어|서포터즈|평가단|리뷰단/,
+  /\b(?:review campaign|reviewers?|testers?|(?:tasting|trial|experience) (?:campaign|group|panel))\b/,
+);
+
+export const SPONSORSHIP_PATTERN = joinPatterns(
+  /협찬|협업|광고비|초[대청]|대접|모시고 싶|시딩|콜라보/,
+  /\b(?:sponsor\w*|collab\w*|partnership|gift(?:ed|ing)?|pr (?:box|package)|brand deals?|invit\w+|complimentary|on the house|on us|host you|our guest)\b/,
+);
+
+export const CAMPAIGN_TYPE_PATTERN = joinPatterns(
+  ARTICLE_PATTERN,
+  EXPERIENCE_PATTERN,
+  SPONSORSHIP_PATTERN,
+);
+
+/** Unlike "초대" and "gift", these words do not occur in private messages. */
+export const TRADE_TERM_PATTERN = joinPatterns(
+  EXPERIENCE_PATTERN,
+  /기자단|협찬|캠페인|원고료|\b(?:sponsor\w*|campaign|collab\w*)\b/,
+);
+
+export const SELECTION_PATTERN = joinPatterns(
+  /선정|당첨|뽑[히혔힘]|배정|(?:체험단|기자단|협찬) ?(?:되셨|됐|됨|확정)/,
+  /\b(?:selected|picked|chosen|you're in)\b/,
+);
+
+export const VISIT_OFFER_PATTERN = joinPatterns(
+  /(?:방문|숙박|촬영|시술|식사) ?협찬|초[대청]|모시|모셔|대접|방문|오셔|오시|다녀가/,
+  /\b(?:invit\w+|host you|our guest|stay|visit\w*|come)\b/,
+);
+
+export const DELIVERY_PATTERN = joinPatterns(
+  /배송|발송|택배|출고|수령|제품|보내 ?드/,
+  /\b(?:ship\w*|deliver(?:y|ed)|send(?:ing)?|sent|mail\w*|gift\w*|courier|dispatch\w*)\b/,
+);
+
+export const REJECTION_PATTERN = joinPatterns(
+  /선정되지 (?:않으셨|않았|못)|미선정(?:되|입니| 안내)|탈락(?!자| 시)|떨어[졌짐]|(?:모시지|함께하지|선정해 드리지) 못|다음 기회에|진행이 어렵(?:습|게)/,
+  /(?:체험단|캠페인|협찬|선정|진행)[이가은는]? ?(?:취소|중단|무산)(?:되었|됐|됨)/,
+  /\b(?:not (?:been )?(?:selected|chosen)|(?:weren't|wasn't) (?:selected|chosen)|went with other|(?:has been|was) cancell?ed|won't be (?:moving|going) (?:forward|ahead))/,
+);
+
+export const ADVERTISEMENT_PATTERN =
+  /[([]광고[)\]]|수신 ?거부|지금 (?:바로 )?(?:신청|가입)|\b(?:unsubscribe|(?:sign up|apply) (?:today|now))\b/i;
+
+export const ADDRESSED_SELECTION_PATTERN =
+  /(?<!미)(?:선정|당첨)(?:되셨|되었|을 축하)|뽑히셨|\byou(?:'ve| have|'re| were| are)(?: been)? (?:selected|picked|chosen)/i;
+
+export const ORDINAL_PATTERN =
+  /^(?:(?:또|다른|그리고|나머지) )?(?:하나는|한 ?[건곳]은|[첫두세네] ?번째|[첫둘셋넷]째|먼저|다음은|마지막|(?:first|second|third|finally|also|the other|one is)\b)/i;
+
+/** A sentence that applies to every campaign in the text. */
+export const SHARED_SENTENCE_PATTERN =
+  /^.{0,12}(?:[둘셋] 다|[두세네] ?(?:건|곳|군데|개) (?:다|모두)|공통|\b(?:both|all three)\b)/i;
+
+/** An introduction that announces several campaigns. */
+export const CAMPAIGN_COUNT_PATTERN =
+  /(?:[두세네]|다섯|[2-9]) ?(?:건|곳|군데)|\b(?:two|three|four) (?:\w+ )?(?:campaigns|deals|bookings|jobs)/i;

@@ -1,0 +1,99 @@
+import {joinPatterns} from '../textSpans';
+import {PLATFORM_TERMS} from './platforms';
+
+/** In "신청 마감" and "draft due" the deadline word belongs to the word before it. */
+function includeDeadlineWord(...patterns: RegExp[]): RegExp {
+  const suffix =
+    /(?:[은는이가을를]? ?(?:제출|전달|공유|등록|작성|요청|입력))?(?:[은는이가]? ?(?:마감|기한|(?:is |are )?due|deadline))?/;
+  return new RegExp(
+    `(?:${joinPatterns(...patterns).source})${suffix.source}`,
+    'i',
+  );
+}
+
+export const DATE_LABELS = {
+  announcement: joinPatterns(
+    /발표|선정(?=[일자:\t]| [:후])|(?<=^ ?|리뷰어 )선정(?= )|당첨(?=일|자| ?후)/,
+    /\b(?:announce\w*|selection|results?|winners?)\b/,
+  ),
+  unrelated: includeDeadlineWord(
+    /신청|모집|접수|응모|회신|답장|답변|(?:참석|진행|가능|참여) ?여부|취소|문의|고객센터|피드백|캡처|인사이트|계약서|서류/,
+    /발송|출고|배송(?! ?(?:형|체험|완료|캠페인|[)\]]))|택배|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈/,
+    /할인|세일|특가|프로모션|이벤트|쿠폰|판매|예매|구매(?! ?(?:평|후기|리뷰))|주문|결제|(?:행사|축제|전시|활용|운영) ?기간|영업/,
+    /출시|런칭|론칭|오픈|개장|개막|개강|열[리립려](?!는)|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실/,
+    /올리신|올려 ?주신|쓰신|작성하신|연락(?! ?드)/,
+    /\b(?:appl(?:y|ications?)|rsvp|reply|respond|confirm by|let (?:us|me) know|sign(?:ed)?|invoices?|insights?|feedback|cancel\w*)\b/,
+    /\b(?:ship\w*|dispatch\w*|warehouse|courier|(?:goes|went) out|mail(?:ed|ing)|sending|eta|returns?(?! we))\b/,
+    /\b(?:launch\w*|sale|discount|code|expires?|opens?|runs|check-?out|departure|message us|away)\b/,
+  ),
+  payment: includeDeadlineWord(
+    /입금|정산|지급|송금|이체|페이백|환급/,
+    /\b(?:pa(?:y|id|yable|yment|yout)|wired?|transfer\w*|settle\w*)\b/,
+  ),
+  receipt: joinPatterns(
+    /수령|도착|배송 ?완료|받(?:았|음|은|으신|으셨|으시|고|아 ?보)/,
+    /\b(?:deliver(?:ed|y)|arriv(?:es?|ed|ing)|receiv(?:ed|ing)|receipt(?! review))\b/,
+  ),
+  draft: includeDeadlineWord(
+    /초안|초고|시안|가안|가편집본?|검수|컨펌|원고(?= ?(?:제출|전달))/,
+    /\b(?:drafts?|for approval|preview link)\b/,
+  ),
+  window: joinPatterns(
+    /(?:체험|방문|이용|사용|투숙|숙박|촬영|예약)[은는이]? ?(?:가능 ?(?:기간|일)?|기간|기한|마감)/,
+    /\b(?:(?:visit(?:ing)?|experience|booking) (?:window|period)|redeem|valid(?: for visits?)?)\b/,
+  ),
+  booking: includeDeadlineWord(
+    /예약(?! ?발행)/,
+    /\b(?:book(?:ed|ing)?|reserv\w+)\b/,
+  ),
+  visit: joinPatterns(
+    /방문(?!형|자)|체험(?! ?단)|이용(?!권)|일시|행사|내원|내방|참석|관람|투어|픽업|체크 ?인|입실|투숙|숙박(?!권)/,
+    /촬영(?!권)|상담|피팅|가봉|시술|수업|클래스|레슨|강습|시식|시음|식사(?!권)|디너|런치/,
+    /오[시세셔]|와 ?주|들러|뵙|뵐|모[시실십]|다녀|갔다|드시|갈게|가기로|자리|초[대청]/,
+    /\b(?:visit\w*|invit\w+|host|join us|have you|see you|com(?:e|ing)|going|check-?in|arrival|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
+  ),
+  deadline: joinPatterns(/마감|기한|데드라인/, /\b(?:due|deadline)\b/),
+  publish: joinPatterns(
+    /발행|게재(?!료)|게시(?![물글])|업로드|공개|올[려리릴]|(?:포스팅|등록) ?(?:지정)?(?:일|날짜)|지정일/,
+    /\b(?:publi(?:sh\w*|cation)|upload\w*|live|go(?:es)? up|(?:is|be|put) up|post(?:ed|ing date| it| on| date))\b/,
+  ),
+  content: joinPatterns(
+    ...Object.values(PLATFORM_TERMS),
+    /리뷰(?!어)|후기|포스팅|[콘컨]텐츠|게시[물글]|영상|(?<![가-힣])글(?!자|램)|작성|등록|제출|써|쓰[면기]|남겨/,
+    /\b(?:reviews?(?! campaign)|post(?:s|ing)?|write-?up|content|video|vlog|story|article|submi\w+)\b/,
+  ),
+};
+
+export type DateLabel = keyof typeof DATE_LABELS;
+
+/** In the date's own clause, these cancel any label: "게시물은 12/31까지 유지". */
+export const DATE_EXCLUSION_PATTERN = joinPatterns(
+  /유지|보관|삭제|휴[무관진업점]|연휴|공휴일|쉽니다|쉬는|쉬어|만석|대관|제외|(?:방문|체험|예약|이용)[은는이가]? ?(?:불가|어렵|어려|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
+  /\b(?:keep|remain|stay (?:up|live|public)|avoid|exclusiv\w+|closed|unavailable|fully booked|blackout)\b/,
+);
+
+export const LIMIT_BEFORE_PATTERN =
+  /(?:~|늦어도|\b(?:by|before|until|till|through|no later than)\b:?(?: the)?) ?$/i;
+
+export const LIMIT_AFTER_PATTERN =
+  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|중으로|at the latest)/;
+
+/** Text before a value that is no longer valid. */
+export const SUPERSEDED_BEFORE_PATTERN =
+  /(?:기존|원래|당초|변경 ?전)[^,→]{0,8}$|\b(?:instead of|rather than|originally|was|not) $/i;
+
+/** Text after a value that is no longer valid. */
+export const SUPERSEDED_AFTER_PATTERN =
+  /^\)?(?:까지)? ?(?:말고|[이가] ?아니|아니[고라]|대신|이?[였었](?:는데|지만|으나|던))/;
+
+/** The whole text between an old value and its replacement. */
+export const REPLACEMENT_GAP_PATTERN = /^\)?(?:까지)? ?(?:→|에서|to) ?~?$/;
+
+export const REVISION_PATTERN = joinPatterns(
+  /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|정정|수정|오타|그럼/,
+  /로 ?(?:할[게께]|하겠|하죠|해 ?[주드둘]|맞춰|확정)/,
+  /\b(?:mov(?:e|ed|ing)|push\w*|chang\w+|resched\w+|extend\w*|postpon\w+|instead|meant|correction|make (?:it|that)|works|could we do|raised?|bump\w*|is now)\b/,
+);
+
+export const NON_VISIT_TIME_PATTERN =
+  /영업|운영|브레이크|라스트|가능 ?시간|평일|주말|매일|문의|고객센터|셔틀|체크 ?아웃|퇴실|마감|까지|이후|\b(?:open|clos\w+|hours|check-?out|until|by)\b/i;
