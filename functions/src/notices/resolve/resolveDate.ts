@@ -13,7 +13,7 @@ export interface DateSearch {
   today: LocalDate;
   /** A date with no year is its first occurrence from here; defaults to the day of writing. */
   yearSearchStart?: LocalDate;
-  /** The same for a date with no month. */
+  /** The same for a date with no month, and for a weekday with no week. */
   monthSearchStart?: LocalDate;
   /** A written weekday may select no occurrence after this date. */
   weekdaySearchEnd?: LocalDate;
@@ -113,7 +113,11 @@ function resolveBaseDate(
     return resolveCalendarDate(stated, writtenOn, search);
   }
   if (stated.weekday !== null) {
-    return resolveWeekday(stated.weekday, stated.weekOffset, writtenOn);
+    const baseDate =
+      stated.weekOffset === null
+        ? (search.monthSearchStart ?? writtenOn)
+        : writtenOn;
+    return resolveWeekday(stated.weekday, stated.weekOffset, baseDate);
   }
   return stated.dayOffset === null ? null : writtenOn;
 }

@@ -134,12 +134,17 @@ function isListedCampaign(
 }
 
 /** An introduction that names one business makes the list below it the details of one campaign. */
-function introducesOneCampaign({shared, sections}: Sections): boolean {
+function introducesOneCampaign(
+  sentences: ParsedSentence[],
+  listed: ListedCampaign[],
+): boolean {
+  const [firstSentence] = listed[0].section;
+  const introduction = sentences.slice(0, sentences.indexOf(firstSentence));
   return (
-    sections[0][0].opens !== 'tableRow' &&
-    (readTitle(shared)?.score ?? 0) >= MIN_INTRODUCED_TITLE_SCORE &&
-    !CAMPAIGN_COUNT_PATTERN.test(joinProse(shared)) &&
-    sections.filter(section => CAMPAIGN_TYPE_PATTERN.test(joinProse(section)))
+    firstSentence.opens !== 'tableRow' &&
+    (readTitle(introduction)?.score ?? 0) >= MIN_INTRODUCED_TITLE_SCORE &&
+    !CAMPAIGN_COUNT_PATTERN.test(joinProse(introduction)) &&
+    listed.filter(({section}) => CAMPAIGN_TYPE_PATTERN.test(joinProse(section)))
       .length < 2
   );
 }
@@ -184,7 +189,7 @@ export function splitCampaigns(
 ): StatedCampaign[] | null {
   for (const isStart of [...MARKED_START_TESTS, ...UNMARKED_START_TESTS]) {
     const split = splitSections(sentences, isStart);
-    if (split.sections.length < 2 || introducesOneCampaign(split)) {
+    if (split.sections.length < 2) {
       continue;
     }
     const listed = readSections(split);
@@ -192,7 +197,11 @@ export function splitCampaigns(
     const isList =
       MARKED_START_TESTS.includes(isStart) ||
       isCompactList(listed, split.sections.flat().length);
-    if (isList && areSeparateCampaigns(campaigns)) {
+    if (
+      isList &&
+      areSeparateCampaigns(campaigns) &&
+      !introducesOneCampaign(sentences, listed)
+    ) {
       return campaigns;
     }
   }

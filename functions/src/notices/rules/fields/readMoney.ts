@@ -25,6 +25,8 @@ import type {AmountLabel} from '../vocabulary/amounts';
 type LabelledAmount = LabelledMention<number, AmountLabel>;
 type AmountRole = Exclude<AmountLabel, 'payment'>;
 
+const PAYER_CONTEXT_LENGTH = 40;
+
 /** True for an amount that ends a note or is a whole answer: "블로그 18000원", "9만원입니다". */
 function standsAlone({before, after}: LabelledAmount): boolean {
   return (
@@ -39,7 +41,9 @@ function getAmountRole(
   kind: CampaignKind,
   previousType: PaymentType | null,
 ): AmountRole {
-  const {label, clauseBefore, clauseAfter} = amount;
+  const {clauseBefore, clauseAfter, sentence} = amount;
+  const label =
+    amount.label?.side === 'heading' && sentence.speaker ? null : amount.label;
   const mainFeeType =
     kind === 'articlePublish' || kind === 'experience'
       ? 'articleFee'
@@ -47,8 +51,13 @@ function getAmountRole(
   if (GOODS_SUFFIX_PATTERN.test(clauseAfter)) {
     return 'benefit';
   }
+  const isNamedFee =
+    label?.value === 'articleFee' || label?.value === 'sponsorFee';
+  const payerContext = isNamedFee
+    ? clauseAfter
+    : sentence.text.slice(amount.end, amount.end + PAYER_CONTEXT_LENGTH);
   if (
-    READER_PAYS_PATTERN.test(clauseAfter.split('(')[0]) ||
+    READER_PAYS_PATTERN.test(payerContext.split('(')[0]) ||
     NET_AMOUNT_PATTERN.test(clauseBefore)
   ) {
     return 'unrelated';

@@ -57,7 +57,7 @@ function limitsPosting(
   );
 }
 
-/** Finds a base that is itself a date in the text: "오늘부터", "선정일로부터". */
+/** Finds a base that is itself a date in the text: "오늘부터", "선정일로부터", "체크아웃 후". */
 function findBaseDate(
   offset: Mention<number>,
   base: OffsetBase,
@@ -65,6 +65,18 @@ function findBaseDate(
 ): AssignedDate | null {
   if (base.label === 'announcement') {
     return selectDate(dates, 'announcement');
+  }
+  if (base.label === 'unrelated') {
+    const baseText = (base.prefix + base.suffix).toLowerCase();
+    return (
+      dates.find(
+        ({label, sentence}) =>
+          label &&
+          baseText.includes(
+            sentence.text.slice(label.start, label.end).toLowerCase(),
+          ),
+      ) ?? null
+    );
   }
   const previousDate = dates.findLast(
     date => date.sentence === offset.sentence && date.end <= offset.start,

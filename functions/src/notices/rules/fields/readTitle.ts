@@ -2,7 +2,11 @@ import type {ParsedSentence} from '../mentions/findMentions';
 import {hasHangul, mergeAdjacentTokens} from '../textSpans';
 import type {Token} from '../textSpans';
 import {OWN_SPEAKER_PATTERN} from '../vocabulary/layout';
-import {BUSINESS_TYPE_PATTERN, NAME_CONTEXTS} from '../vocabulary/names';
+import {
+  BUSINESS_TYPE_PATTERN,
+  CATEGORY_ONLY_PATTERN,
+  NAME_CONTEXTS,
+} from '../vocabulary/names';
 import {findNames} from './findNames';
 
 export interface TitleCandidate {
@@ -12,6 +16,7 @@ export interface TitleCandidate {
 
 const MAX_TITLE_LENGTH = 40;
 const CONTEXT_LENGTH = 30;
+const COMMON_NOUN_WEIGHT = 0.25;
 const SCORES = {
   brandTag: 8,
   subject: 5,
@@ -82,9 +87,11 @@ function listSentenceCandidates(
       .includes(']');
     const score =
       scoreName(name, sentence, index === 0) + (isTagged ? SCORES.brandTag : 0);
+    const isCommonNoun =
+      isSentenceCase(name, prose) || CATEGORY_ONLY_PATTERN.test(name.value);
     return {
       name: name.value,
-      score: isSentenceCase(name, prose) ? score / 2 : score,
+      score: isCommonNoun ? score * COMMON_NOUN_WEIGHT : score,
     };
   });
 }

@@ -2,15 +2,24 @@ import type {LocalTime} from '../../../../../lib/Domain/dates';
 import type {StatedDate} from '../../noticeExtractor';
 import {isCalendarDay} from '../mentions/findDays';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
-import {NON_VISIT_TIME_PATTERN} from '../vocabulary/dates';
+import {
+  NEUTRAL_DATE_LABEL_PATTERN,
+  NON_VISIT_TIME_PATTERN,
+} from '../vocabulary/dates';
 import {filterDates, toStatedDate} from './assignDateRoles';
 import type {AssignedDate} from './assignDateRoles';
 
 const MAX_TIME_DISTANCE_SENTENCES = 3;
 
 /** Zero for a date that has neither a visit label nor a time. */
-function scoreVisit({isRevision, isLabelled, value}: AssignedDate): number {
-  const evidenceCount = Number(isLabelled) + Number(Boolean(value.parts.time));
+function scoreVisit({
+  isRevision,
+  isLabelled,
+  before,
+  value,
+}: AssignedDate): number {
+  const hasLabel = isLabelled || NEUTRAL_DATE_LABEL_PATTERN.test(before);
+  const evidenceCount = Number(hasLabel) + Number(Boolean(value.parts.time));
   return isRevision ? 3 : evidenceCount;
 }
 

@@ -27,7 +27,7 @@ const AMOUNT_RULES: TokenRule<number>[] = [
   ],
   // "14K" in capitals is a gold purity or a video resolution.
   [
-    /₩?(?<![\d.])(\d{1,4}(?:\.\d)?)(?:k\b(?: (?:won|KRW|krw))?|K (?:won|KRW))/,
+    /₩?(?<!\d\.?)(\d{1,4}(?:\.\d)?)(?:k\b(?: (?:won|KRW|krw))?|K (?:won|KRW))/,
     ([, thousands]) => Math.round(Number(thousands) * 1000),
   ],
   [

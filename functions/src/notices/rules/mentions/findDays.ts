@@ -1,8 +1,15 @@
 import type {ParsedResult} from 'chrono-node';
 import {countDaysBetween, toLocalDate} from '../../../../../lib/Domain/dates';
 import type {StatedDate} from '../../noticeExtractor';
-import {findTokens, mergeAdjacentTokens, removeOverlaps} from '../textSpans';
+import {
+  findTerms,
+  findTokens,
+  maskSpans,
+  mergeAdjacentTokens,
+  removeOverlaps,
+} from '../textSpans';
 import type {Token, TokenRule} from '../textSpans';
+import {PLATFORM_TERMS} from '../vocabulary/platforms';
 import {parseWithChrono, REFERENCE_DATE} from './parseWithChrono';
 
 /** Only the parts that are written. */
@@ -14,7 +21,7 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
 );
 
 // A number pair before one of these is a measurement or a ratio: "1.2 L", "3/4 full".
-const UNIT = String.raw`(?![.,/-]?\d|:\d\d| ?(?:%|(?:[kmc]?[glm]|oz|mb|gb|sec|min|hours?|stars?|full|cups?|inch\w*)\b|(?:배|점|장|개|명|인치|리터|컵|초|분|층|평|비율|정도|시간|스푼|키로)(?:[은는이가을를로의씩만]|으로)?(?![가-힣])))`;
+const UNIT = String.raw`(?![.,/-]?\d|:\d\d| ?(?:%|(?:[ap]m|[kmc]?[glm]|oz|mb|gb|sec|min|hours?|stars?|full|cups?|inch\w*)\b|(?:배|점|장|개|명|인치|리터|컵|초|분|층|평|비율|정도|시간|스푼|키로)(?:[은는이가을를로의씩만]|으로)?(?![가-힣])))`;
 const NUMBER_START = String.raw`(?<![\dA-Za-z]|\d[.,/:])`;
 const WEEKDAY_SUFFIX_PATTERN =
   /^\.? ?(?:[([] ?([일월화수목금토])(?:요일)? ?[)\]]|([일월화수목금토])(?=까지|[^가-힣]|$))/;
@@ -32,8 +39,8 @@ function buildCalendarParts(
   return year ? {...parts, year: Number(year.padStart(4, '20'))} : parts;
 }
 
-function getMonthOffset(word: string): number {
-  return /다음|담|익|next/i.test(word) ? 1 : 0;
+function getPeriodOffset(word: string): number {
+  return /다음|담|익|차|next/i.test(word) ? 1 : 0;
 }
 
 /** The forms that chrono's Korean and English parsers lack or misread. */
@@ -73,7 +80,7 @@ const DAY_RULES: TokenRule<DateParts>[] = [
   ],
   [
     /(?:이번 ?달|이 ?달|다음 ?달|담 ?달|[당금익]월) ?(?:말일?(?!고)|마지막 ?날|(?=안에|안으로|내로|중으로|까지))|월말|말일|\bend of (?:the |this |next )?month/i,
-    ([text]) => ({monthOffset: getMonthOffset(text), isMonthEnd: true}),
+    ([text]) => ({monthOffset: getPeriodOffset(text), isMonthEnd: true}),
   ],
   [
     new RegExp(String.raw`\bend of (${MONTH_NAMES.join('|')})[a-z]*`, 'i'),
@@ -84,7 +91,7 @@ const DAY_RULES: TokenRule<DateParts>[] = [
   ],
   [
     /(이번 ?달|이 ?달|다음 ?달|담 ?달|[당금]월) ?(\d\d?)일/,
-    ([, word, day]) => ({monthOffset: getMonthOffset(word), day: Number(day)}),
+    ([, word, day]) => ({monthOffset: getPeriodOffset(word), day: Number(day)}),
   ],
   [
     /(?<![\d./]|\d[박~-] ?|[매익]월 ?|최소 |최대 |약 )([12]?\d|3[01])일(?! ?(?:간|동안|이상|정도|전(?!까지)|차|치|분|째|권|[후뒤]|\d회)|\))/,
@@ -105,6 +112,11 @@ const DAY_RULES: TokenRule<DateParts>[] = [
   [
     /(?<=마감(?:일|까지)? ?)D-(\d\d?|day)/i,
     ([, count]) => ({dayOffset: Number(count) || 0}),
+  ],
+  [/(\d\d?)일 ?남/, ([, count]) => ({dayOffset: Number(count)})],
+  [
+    /(?:이번|금|다음|담|차) ?주(?: ?주?말)? ?(?=까지|안에|안으로|내로|중으로)|\bend of (?:the |this |next )?week/i,
+    ([text]) => ({weekOffset: getPeriodOffset(text), weekday: 0}),
   ],
   [
     /(금|차|다담)주 ?([일월화수목금토])(?:요일|욜)?/,
@@ -191,7 +203,9 @@ function mergeSameDay(
   return 'dayOffset' in left && 'weekday' in right ? left : null;
 }
 
-export function findDays(text: string): Token<DateParts>[] {
+export function findDays(sentenceText: string): Token<DateParts>[] {
+  // A platform name may contain a day word: "오늘의집".
+  const text = maskSpans(sentenceText, findTerms(sentenceText, PLATFORM_TERMS));
   const tokens = removeOverlaps([
     ...findTokens(text, DAY_RULES),
     ...parseWithChrono(text, readChronoResult),

@@ -14,8 +14,8 @@ export const EXPERIENCE_PATTERN = joinPatterns(
 );
 
 export const SPONSORSHIP_PATTERN = joinPatterns(
-  /협찬|협업|광고비|초[대청]|대접|모시고 싶|시딩|콜라보/,
-  /\b(?:sponsor\w*|collab\w*|partnership|gift(?:ed|ing)?|pr (?:box|package)|brand deals?|invit\w+|complimentary|on the house|on us|host you|our guest)\b/,
+  /협찬|협업|광고비|초[대청]|대접|모시고 싶|선물로 보내|시딩|콜라보/,
+  /\b(?:sponsor\w*|collab\w*|partnership|gift(?:ed|ing)?|pr (?:box|package)|brand deals?|invit\w+|complimentary|on the house|on us|host you|our guest|a free|we'd (?:love|like))\b/,
 );
 
 export const CAMPAIGN_TYPE_PATTERN = joinPatterns(
@@ -27,7 +27,7 @@ export const CAMPAIGN_TYPE_PATTERN = joinPatterns(
 /** Unlike "초대" and "gift", these words do not occur in private messages. */
 export const TRADE_TERM_PATTERN = joinPatterns(
   EXPERIENCE_PATTERN,
-  /기자단|협찬|캠페인|원고료|\b(?:sponsor\w*|campaign|collab\w*)\b/,
+  /기자단|보도 ?자료|협찬|캠페인|원고료|\b(?:sponsor\w*|campaign|collab\w*)\b/,
 );
 
 export const SELECTION_PATTERN = joinPatterns(
@@ -42,11 +42,11 @@ export const VISIT_OFFER_PATTERN = joinPatterns(
 
 export const DELIVERY_PATTERN = joinPatterns(
   /배송|발송|택배|출고|수령|제품|보내 ?드/,
-  /\b(?:ship\w*|deliver(?:y|ed)|send(?:ing)?|sent|mail\w*|gift\w*|courier|dispatch\w*)\b/,
+  /\b(?:ship\w*|deliver(?:y|ed)|send(?:ing)?|sent|mail\w*|gift\w*|courier|dispatch\w*|(?:its|your) way)\b/,
 );
 
 export const REJECTION_PATTERN = joinPatterns(
-  /선정되지 (?:않으셨|않았|못)|미선정(?:되|입니| 안내)|탈락(?!자| 시)|떨어[졌짐]|(?:모시지|함께하지|선정해 드리지) 못|다음 기회에|진행이 어렵(?:습|게)/,
+  /선정되지 (?:않으셨|않았|못[했하]셨?)(?!을|다면)|다른 분[께에이]|미선정(?:되|입니| 안내)|탈락(?!자| 시)|떨어[졌짐]|(?:모시지|함께하지|선정해 드리지) 못|다음 기회에|진행이 어렵(?:습|게)/,
   /(?:체험단|캠페인|협찬|선정|진행)[이가은는]? ?(?:취소|중단|무산)(?:되었|됐|됨)/,
   /\b(?:not (?:been )?(?:selected|chosen)|(?:weren't|wasn't) (?:selected|chosen)|went with other|(?:has been|was) cancell?ed|won't be (?:moving|going) (?:forward|ahead))/,
 );
@@ -67,3 +67,6 @@ export const SHARED_SENTENCE_PATTERN =
 /** An introduction that announces several campaigns. */
 export const CAMPAIGN_COUNT_PATTERN =
   /(?:[두세네]|다섯|[2-9]) ?(?:건|곳|군데)|\b(?:two|three|four) (?:\w+ )?(?:campaigns|deals|bookings|jobs)/i;
+
+export const REVIEW_PATTERN =
+  /리뷰|후기|포스팅|원고|업로드|발행|\b(?:review|post|article|video)\b/i;

@@ -18,9 +18,9 @@ export const DATE_LABELS = {
   ),
   unrelated: includeDeadlineWord(
     /신청|모집|접수|응모|회신|답장|답변|(?:참석|진행|가능|참여) ?여부|취소|문의|고객센터|피드백|캡처|인사이트|계약서|서류/,
-    /발송|출고|배송(?! ?(?:형|체험|완료|캠페인|[)\]]))|택배|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈/,
+    /발송|출고|배송(?! ?(?:형|체험|완료|받|캠페인|[)\]]))|택배|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈/,
     /할인|세일|특가|프로모션|이벤트|쿠폰|판매|예매|구매(?! ?(?:평|후기|리뷰))|주문|결제|(?:행사|축제|전시|활용|운영) ?기간|영업/,
-    /출시|런칭|론칭|오픈|개장|개막|개강|열[리립려](?!는)|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실/,
+    /출시|런칭|론칭|오픈|개장|개막|개강|열[리립려](?!는 $)|진행되는|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실/,
     /올리신|올려 ?주신|쓰신|작성하신|연락(?! ?드)/,
     /\b(?:appl(?:y|ications?)|rsvp|reply|respond|confirm by|let (?:us|me) know|sign(?:ed)?|invoices?|insights?|feedback|cancel\w*)\b/,
     /\b(?:ship\w*|dispatch\w*|warehouse|courier|(?:goes|went) out|mail(?:ed|ing)|sending|eta|returns?(?! we))\b/,
@@ -31,7 +31,7 @@ export const DATE_LABELS = {
     /\b(?:pa(?:y|id|yable|yment|yout)|wired?|transfer\w*|settle\w*)\b/,
   ),
   receipt: joinPatterns(
-    /수령|도착|배송 ?완료|받(?:았|음|은|으신|으셨|으시|고|아 ?보)/,
+    /수령|도착|배송 ?완료|(?<![가-힣])(?:배송|택배)?받(?:았|음|은|으신|으셨|으시|고|아 ?보)|택배 ?(?:옴|왔)/,
     /\b(?:deliver(?:ed|y)|arriv(?:es?|ed|ing)|receiv(?:ed|ing)|receipt(?! review))\b/,
   ),
   draft: includeDeadlineWord(
@@ -48,8 +48,8 @@ export const DATE_LABELS = {
   ),
   visit: joinPatterns(
     /방문(?!형|자)|체험(?! ?단)|이용(?!권)|일시|행사|내원|내방|참석|관람|투어|픽업|체크 ?인|입실|투숙|숙박(?!권)/,
-    /촬영(?!권)|상담|피팅|가봉|시술|수업|클래스|레슨|강습|시식|시음|식사(?!권)|디너|런치/,
-    /오[시세셔]|와 ?주|들러|뵙|뵐|모[시실십]|다녀|갔다|드시|갈게|가기로|자리|초[대청]/,
+    /촬영(?!권)|상담|피팅|가봉|시술|수업|클래스|레슨|강습|시식|시음|식사(?!권)|디너(?!의)|(?<!브)런치/,
+    /오[시세셔]|와 ?주|들러|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기로|자리|초[대청]/,
     /\b(?:visit\w*|invit\w+|host|join us|have you|see you|com(?:e|ing)|going|check-?in|arrival|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
   ),
   deadline: joinPatterns(/마감|기한|데드라인/, /\b(?:due|deadline)\b/),
@@ -96,4 +96,16 @@ export const REVISION_PATTERN = joinPatterns(
 );
 
 export const NON_VISIT_TIME_PATTERN =
-  /영업|운영|브레이크|라스트|가능 ?시간|평일|주말|매일|문의|고객센터|셔틀|체크 ?아웃|퇴실|마감|까지|이후|\b(?:open|clos\w+|hours|check-?out|until|by)\b/i;
+  /영업|운영|브레이크|라스트|가능 ?시간|평일|주말|매일|문의|고객센터|셔틀|체크 ?아웃|퇴실|마감|까지|이후|\b(?:(?<!is )open|clos\w+|hours|check-?out|until|by)\b/i;
+
+/** A field name that says only that a date follows. */
+export const NEUTRAL_DATE_LABEL_PATTERN =
+  /^(?:날짜|일정|일자|date|when)[ :|▸\t]+$/i;
+
+/** Text before a weekday that does not count from the day of writing. */
+export const UNANCHORED_WEEK_PATTERN =
+  /(?:째 ?주|마지막 ?주?|매주|\b(?:every|each|following)) ?$|(?<![가-힣])그 $/i;
+
+/** An arrival that is only an estimate is no base for a deadline. */
+export const ESTIMATE_PATTERN =
+  /예정|예상|쯤|즈음|전후|듯|\b(?:around|about|should|estimated|expected)\b/i;

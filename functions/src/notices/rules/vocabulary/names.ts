@@ -18,7 +18,7 @@ const GENERIC_NOUNS = toAlternation(`
   선정 당첨 발표 결과 모집 신청 확정 완료 변경 정정 수정 연장 취소 안내 알림 공지 소식 요청 의뢰 제안 문의 전달 정리 축하 감사 초대 초청 홍보 알리기
   마감 기한 기간 일정 날짜 일시 시간 장소 위치 주소 채널 매체 유형 구분 상태 번호 정보 상세 내역 내용 조건 사항 제공 혜택 검색 커뮤니티 마이페이지 홈
   브랜드 업체 매장 제품 상품 광고주 대행사 주최자 쇼핑몰 회사 가게 전문 신상 신제품 신메뉴 관련 최종 필수 메모 대화 도착 주제
-  오전 오후 저녁 점심 이번 지난 지난번 저번 다음 당일 연말 행사 아까 건 형 명 일 자 중 님 분 주 달 곳 개 거 것 군데 번째 하나`);
+  오전 오후 저녁 점심 이번 지난 지난번 저번 다음 당일 하루 연말 행사 아까 건 형 명 일 자 중 님 분 주 달 곳 개 거 것 군데 번째 하나`);
 
 const FUNCTION_WORDS = toAlternation(`
   네 넵 예 아 앗 오 저 나 내 제 저희 우리 여기 이 그 또 및 외 등 첫 한 두 세 둘 총 각 더 꼭 잘 안 다 새 새로 연 된 온 할 갈 감 함 됨 나온 밀린 작은 다른 모든 모두
@@ -98,10 +98,16 @@ export const NAME_CONTEXTS: NameContext[] = [
   },
   {after: new RegExp(`^의? (?:${JOB_TITLES})`), score: 7},
   {after: /^['"]? ?(?:입니[다더]|이에요|예요|인데요|이?라고 합니다)/, score: 5},
-  {after: /^에서 /, score: 1},
+  {after: /^에서 /, score: 3},
   {
     before:
-      /\b(?:from:?|it's|this is|we're|we are|at|with|for|for the|on the) (?:the )?$/i,
+      /(?:체험단|기자단|협찬|제안|요청|안내|초대|초청|니다|placement|invitation|collaboration|details|you) ?(?:[-:] |\()$/i,
+    score: 8,
+  },
+  {after: /^[이가은는]? ?\(?\ufffc/, score: 1},
+  {
+    before:
+      /\b(?:from|it's|this is|we're|we are|at|with|for|for the|on the) (?:the )?$/i,
     score: 3,
   },
   {
@@ -111,9 +117,18 @@ export const NAME_CONTEXTS: NameContext[] = [
   },
 ];
 
-/** The last word of a business name. */
-export const BUSINESS_TYPE_PATTERN = new RegExp(
-  `(?:${toAlternation(`
+const BUSINESS_TYPES = toAlternation(`
   공방 스튜디오 카페 식당 베이커리 호텔 리조트 펜션 스테이 글램핑 살롱 헤어 네일 의원 치과 병원 학원 필라테스 요가 스파
-  주얼리 테일러 드레스 한복 컨벤션 사진관 미술관 연구소 전자 식품 가구 침구 농원 농장 횟집 커피`)})$`,
+  주얼리 테일러 드레스 한복 컨벤션 웨딩홀 사진관 미술관 연구소 전자 식품 가구 침구 농원 농장 횟집 커피`);
+
+const CATEGORIES = toAlternation(`
+  맛집 뷰티 여행 숙소 화장품 웨딩 신혼 예물 예복 스냅 부케 반지 청첩장 메이크업 혼수 가전 팝업 스토어
+  봄 여름 가을 겨울 시즌 신년 주말 평일 무료 오픈 기념 할인 이벤트 시식회 투어`);
+
+/** The last word of a business name. */
+export const BUSINESS_TYPE_PATTERN = new RegExp(`(?:${BUSINESS_TYPES})$`);
+
+/** A kind of business or product, with no proper name. */
+export const CATEGORY_ONLY_PATTERN = new RegExp(
+  `^(?:(?:${BUSINESS_TYPES}|${CATEGORIES}) ?){1,4}$`,
 );

@@ -1,0 +1,173 @@
+import type {DateValue} from '../mentions/findDates';
+import {isCalendarDay} from '../mentions/findDays';
+import type {DateParts} from '../mentions/findDays';
+import type {LabelledMention} from '../mentions/findLabels';
+import {joinPatterns} from '../textSpans';
+import {AMOUNT_LABELS} from '../vocabulary/amounts';
+import {
+  DATE_EXCLUSION_PATTERN,
+  DATE_LABELS,
+  ESTIMATE_PATTERN,
+  LIMIT_AFTER_PATTERN,
+  LIMIT_BEFORE_PATTERN,
+  UNANCHORED_WEEK_PATTERN,
+} from '../vocabulary/dates';
+import type {DateLabel} from '../vocabulary/dates';
+
+export type DateRole = Exclude<DateLabel, 'content' | 'booking'>;
+
+export type LabelledDate = LabelledMention<DateValue, DateLabel>;
+
+const FEE_LABEL_PATTERN = joinPatterns(
+  AMOUNT_LABELS.articleFee,
+  AMOUNT_LABELS.sponsorFee,
+);
+const POSTING_PATTERN = joinPatterns(DATE_LABELS.content, DATE_LABELS.publish);
+
+function getClause({clauseBefore, clauseAfter}: LabelledDate): string {
+  return `${clauseBefore} ${clauseAfter}`;
+}
+
+/** True for "5/19까지", "~5/19", "by May 19" and the end of a range. */
+export function isLimit({before, after, value}: LabelledDate): boolean {
+  return (
+    value.rangeStart !== null ||
+    LIMIT_BEFORE_PATTERN.test(before) ||
+    LIMIT_AFTER_PATTERN.test(after)
+  );
+}
+
+/** "오늘" and a bare weekday are common in prose that schedules nothing. */
+export function isCasualDay(parts: DateParts): boolean {
+  return (
+    !isCalendarDay(parts) &&
+    !('weekOffset' in parts) &&
+    (parts.dayOffset ?? 0) <= 0
+  );
+}
+
+function isExcluded(date: LabelledDate): boolean {
+  const {value, label, clauseBefore, clauseAfter} = date;
+  const isWeekdayRange = value.rangeStart !== null && isCasualDay(value.parts);
+  // A remark in parentheses is about another day: "3/9 ~ 3/21 (월요일 휴무)".
+  const ownClause = `${label?.side === 'heading' ? date.sentence.heading : ''} ${clauseBefore.split(')').at(-1)} ${clauseAfter.split(/[(※*]/)[0]}`;
+  const isUnanchored =
+    !isCalendarDay(value.parts) && UNANCHORED_WEEK_PATTERN.test(clauseBefore);
+  const isPastRemark =
+    (value.parts.dayOffset ?? 0) < 0 &&
+    label?.value !== 'receipt' &&
+    label?.value !== 'visit';
+  return (
+    isWeekdayRange ||
+    isUnanchored ||
+    isPastRemark ||
+    DATE_EXCLUSION_PATTERN.test(ownClause)
+  );
+}
+
+function getPostingRole(date: LabelledDate): DateRole | null {
+  const {label, value} = date;
+  const clause = getClause(date);
+  if (isLimit(date) || DATE_LABELS.deadline.test(clause)) {
+    return 'deadline';
+  }
+  if (
+    label?.value === 'publish' ||
+    DATE_LABELS.publish.test(clause) ||
+    (label?.isAdjacent && / on $/.test(date.before))
+  ) {
+    return DATE_LABELS.deadline.test(date.sentence.heading)
+      ? 'deadline'
+      : 'publish';
+  }
+  const isBareDay =
+    !value.parts.time &&
+    !isCasualDay(value.parts) &&
+    !/체험단/.test(date.clauseAfter);
+  return label?.isAdjacent && (label.side !== 'after' || isBareDay)
+    ? 'deadline'
+    : null;
+}
+
+/** In "리뷰는 방문하고 5/20까지" the visit is a step towards the post, and the date limits the post. */
+function limitsPosting(date: LabelledDate): boolean {
+  const {label, sentence, start, clauseBefore, clauseAfter, hasNextInClause} =
+    date;
+  const labelGap = sentence.text.slice(label?.end, start);
+  const isLabelTheSubject =
+    label?.side !== 'after' &&
+    /^[일은는이가 :|▸~\t]*$/.test(labelGap) &&
+    !/고 $/.test(clauseBefore);
+  const clause =
+    `${clauseBefore} ${hasNextInClause ? '' : clauseAfter}`.replace(
+      /\S* ?체험단/g,
+      '',
+    );
+  return isLimit(date) && !isLabelTheSubject && POSTING_PATTERN.test(clause);
+}
+
+function getVisitRole(date: LabelledDate): DateRole {
+  const {parts, rangeStart} = date.value;
+  const label = date.label?.value;
+  if (!isLimit(date)) {
+    return label === 'window' && !parts.time ? 'unrelated' : 'visit';
+  }
+  if (label !== 'window' && limitsPosting(date)) {
+    return 'deadline';
+  }
+  if (label === 'booking') {
+    return 'unrelated';
+  }
+  // "2시까지 와주세요" is an appointment, and "5/12~5/13 1박" is a stay.
+  const isAppointment =
+    rangeStart === null
+      ? Boolean(parts.time)
+      : /\d박|\bnights?\b/.test(getClause(date));
+  return label === 'visit' && isAppointment ? 'visit' : 'window';
+}
+
+/** An unrelated word that only shares the clause leaves the role open. */
+function getUnrelatedRole(date: LabelledDate): DateRole | null {
+  const clause = getClause(date);
+  if (FEE_LABEL_PATTERN.test(date.clauseBefore)) {
+    return 'payment';
+  }
+  if (!isLimit(date)) {
+    return date.value.parts.time && DATE_LABELS.visit.test(clause)
+      ? 'visit'
+      : 'unrelated';
+  }
+  const isPostingClause =
+    DATE_LABELS.content.test(clause) && DATE_LABELS.publish.test(clause);
+  return isPostingClause && !date.label?.isAdjacent ? null : 'unrelated';
+}
+
+function getReceiptRole(date: LabelledDate): DateRole {
+  if (limitsPosting(date)) {
+    return 'deadline';
+  }
+  return isLimit(date) || ESTIMATE_PATTERN.test(getClause(date))
+    ? 'unrelated'
+    : 'receipt';
+}
+
+export function getLabelledRole(date: LabelledDate): DateRole | null {
+  if (isExcluded(date)) {
+    return 'unrelated';
+  }
+  switch (date.label?.value) {
+    case 'content':
+    case 'publish':
+      return getPostingRole(date);
+    case 'visit':
+    case 'booking':
+    case 'window':
+      return getVisitRole(date);
+    case 'receipt':
+      return getReceiptRole(date);
+    case 'unrelated':
+      return getUnrelatedRole(date);
+    default:
+      return date.label?.value ?? null;
+  }
+}
