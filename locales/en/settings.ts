@@ -1,3 +1,105 @@
 import type * as ko from '../ko';
 
-export const settings: typeof ko.settings = {};
+export const settings: typeof ko.settings = {
+  title: 'Settings',
+  section: {
+    account: 'Account',
+    notifications: 'Notifications',
+    general: 'General',
+    data: 'Your records',
+    legal: 'Legal',
+  },
+  export: 'Export to Excel',
+  language: {
+    label: 'Language',
+    name: 'English',
+  },
+  timezone: {
+    label: 'Time zone',
+    city: {
+      'America/Chicago': 'Chicago',
+      'America/Denver': 'Denver',
+      'America/Los_Angeles': 'Los Angeles',
+      'America/New_York': 'New York',
+      'America/Sao_Paulo': 'São Paulo',
+      'Asia/Bangkok': 'Bangkok, Hanoi',
+      'Asia/Dubai': 'Dubai',
+      'Asia/Kolkata': 'New Delhi',
+      'Asia/Seoul': 'Seoul',
+      'Asia/Shanghai': 'Shanghai',
+      'Asia/Singapore': 'Singapore, Bali',
+      'Asia/Tokyo': 'Tokyo',
+      'Australia/Sydney': 'Sydney',
+      'Europe/Athens': 'Athens',
+      'Europe/Istanbul': 'Istanbul',
+      'Europe/London': 'London',
+      'Europe/Paris': 'Paris, Rome',
+      'Indian/Maldives': 'Maldives',
+      'Pacific/Auckland': 'Auckland',
+      'Pacific/Guam': 'Guam',
+      'Pacific/Honolulu': 'Hawaii',
+    },
+  },
+  wedding: {
+    label: 'Wedding checklist',
+    description: "Your items are kept while it's off",
+  },
+  reminder: {
+    label: 'Deadline reminder',
+    sameDay: 'On the day, at {{time}}',
+    daysBefore_one: '{{count}} day before, at {{time}}',
+    daysBefore_other: '{{count}} days before, at {{time}}',
+    denied:
+      "Notifications are turned off, so you won't get deadline reminders.",
+    openSystemSettings: 'Open phone settings',
+    openFailed:
+      "Couldn't open your phone's settings. Allow Magamkok's notifications there.",
+    failed: "Couldn't schedule your deadline reminders.",
+  },
+  digest: {
+    title: 'Morning message',
+    receive: 'Receive on KakaoTalk',
+    consentDetails:
+      "If you agree, today's and overdue items arrive as a KakaoTalk AlimTalk message. To deliver it, Kakao receives your number, your name and the items' titles and dates. You can stop at any time, and everything else works without it.",
+    needsPhone: 'Verify your mobile number to start the morning message.',
+    subscription: {
+      off: 'Off',
+      needsPhone: 'Needs a verified number',
+      on: 'KakaoTalk · {{time}}',
+    },
+    time: 'Send time',
+    last: 'Last message',
+    result: {
+      none: 'None yet',
+      queued: 'Sending',
+      sent: 'Sent',
+      failed: 'Not sent',
+    },
+    preview: "Preview of today's message",
+    example: 'Example message',
+    exampleVisit: 'Corner brunch café',
+    exampleReview: 'Moisture cream',
+    emptyDayRule: 'No message is sent on a day with nothing due.',
+  },
+  sync: {
+    now: 'Sync now',
+    nonePending: 'All changes synced',
+    pending_one: '{{count}} change to sync',
+    pending_other: '{{count}} changes to sync',
+    last: 'Last synced {{date}}, {{time}}',
+    never: 'Not synced yet',
+    rejected:
+      "The server couldn't store these, so they are only on this phone. Shorten and save them again, or update the app.",
+    profileRecord: 'Your settings',
+  },
+  deleted: {
+    title: 'Recently deleted',
+    rule: "You can restore a deleted item for {{dayCount}} days. After that it's gone for good.",
+    empty: 'Nothing deleted recently',
+    daysLeft_one: '{{count}} day left',
+    daysLeft_other: '{{count}} days left',
+    expired: 'About to be removed',
+    restoreRecord: 'Restore {{title}}',
+    restored: 'Restored.',
+  },
+};

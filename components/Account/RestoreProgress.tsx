@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {Bar} from 'react-native-progress';
+import {useLocalizer} from '../../lib/Hooks/useLocalizer';
+import {useTheme} from '../../lib/Hooks/useTheme';
+import type {SyncState} from '../../lib/Services/Sync/syncService';
+import {layout} from '../../styles/layout';
+import {AppText} from '../Common/AppText';
+
+interface RestoreProgressProps {
+  /** `null` until the first page arrives. */
+  progress: SyncState['pullProgress'];
+}
+
+export function RestoreProgress({
+  progress,
+}: RestoreProgressProps): ReactElement {
+  const {t, formatNumber} = useLocalizer();
+  const {colors} = useTheme();
+  return (
+    <View style={styles.container}>
+      {progress ? (
+        <>
+          <Bar
+            borderWidth={0}
+            color={colors.primary}
+            progress={progress.receivedCount / progress.totalCount}
+            unfilledColor={colors.border}
+            width={null}
+          />
+          <AppText
+            aria-live="polite"
+            variant="label"
+            style={layout.centeredText}>
+            {t('account.restore.progress', {
+              receivedCount: formatNumber(progress.receivedCount),
+              totalCount: formatNumber(progress.totalCount),
+            })}
+          </AppText>
+        </>
+      ) : (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.primary}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {gap: 8, justifyContent: 'center', minHeight: 52},
+});

@@ -1,0 +1,43 @@
+import {faEnvelope} from '@fortawesome/free-solid-svg-icons/faEnvelope';
+import {faUser} from '@fortawesome/free-solid-svg-icons/faUser';
+import {useState} from 'react';
+import type {ReactElement} from 'react';
+import {useLocalizer} from '../../lib/Hooks/useLocalizer';
+import {useProfile} from '../../lib/Hooks/useRecords';
+import {useSession} from '../../lib/Hooks/useSession';
+import {ListRow} from '../Common/ListRow';
+import {NameSheet} from './NameSheet';
+import {PhoneRow} from './PhoneRow';
+import {ProfilePhoneSheet} from './ProfilePhoneSheet';
+import {SettingRow} from './SettingRow';
+import {SettingsSection} from './SettingsSection';
+
+export function AccountSection(): ReactElement {
+  const {user} = useSession();
+  const {displayName} = useProfile();
+  const {t} = useLocalizer();
+  const [openSheet, setOpenSheet] = useState<'name' | 'phone' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <SettingsSection title={t('settings.section.account')}>
+      <SettingRow
+        icon={faUser}
+        title={t('account.name.label')}
+        value={displayName}
+        onPress={() => setOpenSheet('name')}
+      />
+      {user.email !== null && (
+        <ListRow
+          icon={faEnvelope}
+          tone="primary"
+          title={t('account.email.label')}
+          subtitle={user.email}
+        />
+      )}
+      <PhoneRow onPress={() => setOpenSheet('phone')} />
+      {openSheet === 'name' && <NameSheet onClose={closeSheet} />}
+      {openSheet === 'phone' && <ProfilePhoneSheet onClose={closeSheet} />}
+    </SettingsSection>
+  );
+}

@@ -1,0 +1,31 @@
+import {DEFAULT_SUMMARY_TIME} from '../blankRecords';
+import type {Timestamp} from '../dates';
+import type {Profile} from '../profile';
+import {setDigestConsent} from './digestSubscription';
+
+export type OnboardingAnswers = Pick<
+  Profile,
+  'displayName' | 'phone' | 'alimtalkOptIn' | 'summaryTime' | 'weddingEnabled'
+>;
+
+/** `verifiedPhone` is set after a phone sign-in, which needs no second verification. */
+export function createDefaultAnswers(
+  verifiedPhone: string | null,
+): OnboardingAnswers {
+  return {
+    displayName: '',
+    phone: verifiedPhone,
+    alimtalkOptIn: false,
+    summaryTime: DEFAULT_SUMMARY_TIME,
+    weddingEnabled: false,
+  };
+}
+
+export function applyOnboardingAnswers(
+  profile: Profile,
+  answers: OnboardingAnswers,
+  now: Timestamp,
+): Profile {
+  const consentedAt = answers.alimtalkOptIn ? now : null;
+  return setDigestConsent({...profile, ...answers}, consentedAt);
+}
