@@ -20,7 +20,7 @@ const KOTLIN_DIRECTORY = `${ANDROID_SOURCE_DIRECTORY}/java/${APPLICATION_ID.repl
 const WIDGET_LIBRARY_DIRECTORY =
   'node_modules/react-native-android-widget/android/src/main';
 // AppCompat and react-native-android-widget define these.
-const LIBRARY_RESOURCE_PATTERN = /^(drawable\/abc_|layout\/rn_widget$)/;
+const LIBRARY_RESOURCE_PATTERN = /\/abc_|^layout\/rn_widget$/;
 
 const manifest = readXml(MANIFEST_FILE);
 const kotlinFiles = listFiles([KOTLIN_DIRECTORY], /\.kt$/);

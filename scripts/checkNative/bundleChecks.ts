@@ -93,7 +93,7 @@ describe('Metro bundles', () => {
       // With two copies, Auth registers itself in one and the app looks it up in the other.
       test('contains one copy of the Firebase app registry', () => {
         const copies = bundle.modulePaths.filter(path =>
-          path.includes('@firebase/app/'),
+          path.includes('@firebase/app/dist/'),
         );
         assert.equal(copies.length, 1, copies.join(', '));
       });

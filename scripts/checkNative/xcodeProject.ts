@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import {relative} from 'node:path';
+import {join, relative} from 'node:path';
 import {
   PBXFileReference,
+  PBXGroup,
   PBXNativeTarget,
   PBXVariantGroup,
   XcodeProject,
@@ -33,12 +34,23 @@ export function getConfiguration(
   return configuration;
 }
 
+function listLocalizedFiles(variants: PBXVariantGroup): string[] {
+  const parentGroup = variants.getReferrers().find(PBXGroup.is);
+  return variants.props.children.map(({props}) =>
+    join('ios', parentGroup?.props.path ?? '', props.path ?? ''),
+  );
+}
+
 /** Paths are relative to the repository; a localised file yields one path per language. */
 export function listPhaseFiles(phase: AnyBuildPhase): string[] {
-  return phase.props.files
-    .flatMap<unknown>(({props: {fileRef}}) =>
-      PBXVariantGroup.is(fileRef) ? fileRef.props.children : [fileRef],
-    )
-    .filter(PBXFileReference.is)
-    .map(reference => relative('.', reference.getRealPath()));
+  return phase.props.files.flatMap(({props: {fileRef}}) => {
+    if (PBXVariantGroup.is(fileRef)) {
+      return listLocalizedFiles(fileRef);
+    }
+    assert.ok(
+      PBXFileReference.is(fileRef),
+      'A build file has no file reference',
+    );
+    return relative('.', fileRef.getRealPath());
+  });
 }
