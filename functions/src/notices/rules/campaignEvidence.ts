@@ -1,11 +1,15 @@
 import type {StatedCampaign, StatedDeadline} from '../noticeExtractor';
+import {hasIntroducedName} from './fields/readTitle';
+import {joinProse} from './mentions/findMentions';
+import type {ParsedSentence} from './mentions/findMentions';
 import {
   ADDRESSED_SELECTION_PATTERN,
   ADVERTISEMENT_PATTERN,
+  CAMPAIGN_TYPE_PATTERN,
+  NO_WORK_PATTERN,
   REJECTION_PATTERN,
   REVIEW_PATTERN,
   SELECTION_PATTERN,
-  SPONSORSHIP_PATTERN,
   TRADE_TERM_PATTERN,
 } from './vocabulary/campaigns';
 
@@ -38,28 +42,33 @@ export function isRejectionOrAdvertisement(prose: string): boolean {
 }
 
 /** A private message also has dates and amounts, so these alone make no campaign. */
-export function isCampaign(campaign: StatedCampaign, prose: string): boolean {
+export function isCampaign(
+  campaign: StatedCampaign,
+  sentences: ParsedSentence[],
+): boolean {
+  const prose = joinProse(sentences);
   if (isRejectionOrAdvertisement(prose)) {
     return false;
   }
+  const hasTradeTerm =
+    TRADE_TERM_PATTERN.test(prose) || campaign.siteName !== null;
+  const hasPlatform = campaign.reviewTargets.length > 0;
   const hasVisit =
     campaign.visitAt !== null || campaign.visitWindowEnd !== null;
-  const hasTerms =
-    campaign.reviewTargets.length > 0 || campaign.fees.length > 0;
-  if (TRADE_TERM_PATTERN.test(prose) || campaign.siteName !== null) {
-    return (
-      hasPostingDate(campaign) ||
-      hasVisit ||
-      hasTerms ||
-      SELECTION_PATTERN.test(prose)
-    );
-  }
+  const hasArrangement =
+    hasVisit || campaign.fees.length > 0 || SELECTION_PATTERN.test(prose);
   if (hasPostingDate(campaign)) {
     return (
-      campaign.reviewTargets.length > 0 ||
-      ((hasVisit || hasTerms || SELECTION_PATTERN.test(prose)) &&
-        REVIEW_PATTERN.test(prose))
+      hasTradeTerm ||
+      hasPlatform ||
+      (hasArrangement && REVIEW_PATTERN.test(prose))
     );
   }
-  return campaign.reviewTargets.length > 0 && SPONSORSHIP_PATTERN.test(prose);
+  if (NO_WORK_PATTERN.test(prose) && !ADDRESSED_SELECTION_PATTERN.test(prose)) {
+    return false;
+  }
+  return hasTradeTerm
+    ? hasArrangement || hasIntroducedName(sentences)
+    : hasPlatform &&
+        (CAMPAIGN_TYPE_PATTERN.test(prose) || campaign.fees.length > 0);
 }

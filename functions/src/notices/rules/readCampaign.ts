@@ -10,6 +10,7 @@ import {
   selectDate,
   toStatedDate,
 } from './fields/assignDateRoles';
+import type {AssignedDate} from './fields/assignDateRoles';
 import {readDeadlines} from './fields/readDeadlines';
 import {readDetails} from './fields/readDetails';
 import {readKind} from './fields/readKind';
@@ -20,7 +21,7 @@ import {readVisit, selectVisit} from './fields/readVisit';
 import {joinProse} from './mentions/findMentions';
 import type {ParsedSentence} from './mentions/findMentions';
 import {hasHangul} from './textSpans';
-import {DELIVERY_PATTERN} from './vocabulary/campaigns';
+import {DELIVERY_PATTERN, OFFER_PATTERN} from './vocabulary/campaigns';
 
 const NO_DEADLINE: StatedDeadline = {date: null, offset: null};
 const MAX_NOTE_SENTENCE_COUNT = 4;
@@ -49,19 +50,50 @@ function acceptsBareVisit(
   );
 }
 
+/** A supplied article has no visit, so its only unexplained date is the day of publication. */
+function reassignArticleDates(dates: AssignedDate[]): AssignedDate[] {
+  const hasPostingDate = dates.some(
+    ({role, isLabelled}) =>
+      isLabelled && (role === 'publish' || role === 'deadline'),
+  );
+  const role = hasPostingDate ? 'unrelated' : 'publish';
+  return dates.map(date =>
+    date.role === 'visit' && !date.isLabelled ? {...date, role} : date,
+  );
+}
+
+/** A direct offer often names no kind, whereas campaign sites do and the reader's own notes are mostly about them. */
+function inferKind(
+  sentences: ParsedSentence[],
+  dates: AssignedDate[],
+  hasVisit: boolean,
+): CampaignKind {
+  const isOffer =
+    OFFER_PATTERN.test(joinProse(sentences)) &&
+    selectDate(dates, 'window') === null;
+  if (isOffer) {
+    return hasVisit ? 'visitSponsor' : 'productSponsor';
+  }
+  return selectDate(dates, 'publish') && !hasVisit
+    ? 'articlePublish'
+    : 'experience';
+}
+
 /** Reads `sentences` as one campaign. `sharedKind` applies when they state no kind. */
 export function readCampaign(
   sentences: ParsedSentence[],
   sharedKind: CampaignKind | null = null,
 ): StatedCampaign {
   const prose = joinProse(sentences);
-  const dates = assignDateRoles(sentences);
-  const publishAt = readDate(dates, 'publish');
+  const assignedDates = assignDateRoles(sentences);
+  const isArticle = (readKind(prose, false) ?? sharedKind) === 'articlePublish';
+  const dates = isArticle ? reassignArticleDates(assignedDates) : assignedDates;
   const statedVisit = selectVisit(dates, 1);
-  const defaultKind =
-    publishAt && !statedVisit ? 'articlePublish' : 'experience';
+  const hasVisit = statedVisit !== null;
   const kind =
-    readKind(prose, statedVisit !== null) ?? sharedKind ?? defaultKind;
+    readKind(prose, hasVisit) ??
+    sharedKind ??
+    inferKind(sentences, dates, hasVisit);
   const visit =
     statedVisit ??
     (acceptsBareVisit(sentences, kind) ? selectVisit(dates, 0) : null);
@@ -76,7 +108,7 @@ export function readCampaign(
     title:
       readTitle(sentences)?.name ??
       (hasHangul(prose) ? '새 캠페인' : 'New campaign'),
-    kind: kind === 'productSponsor' && visit ? 'visitSponsor' : kind,
+    kind: kind === 'productSponsor' && hasVisit ? 'visitSponsor' : kind,
     visitAt: visit && readVisit(visit, dates, sentences),
     visitWindowStart: window?.value.rangeStart
       ? toStatedDate(window, window.value.rangeStart)
@@ -84,7 +116,7 @@ export function readCampaign(
     visitWindowEnd: window && toStatedDate(window),
     receivedAt: readDate(dates, 'receipt'),
     draftDeadline: readDate(dates, 'draft'),
-    publishAt,
+    publishAt: readDate(dates, 'publish'),
     reviewDeadline: deadlines.shared ?? NO_DEADLINE,
     reviewTargets: [...platformNames].map(name =>
       toTarget(name, deadlines.byPlatformName.get(name)),

@@ -2,7 +2,7 @@ import type {NoticeExtractor, StatedCampaign} from '../noticeExtractor';
 import {isCampaign} from './campaignEvidence';
 import {readLines} from './layout/readLines';
 import {splitSentences} from './layout/splitSentences';
-import {findMentions, joinProse} from './mentions/findMentions';
+import {findMentions} from './mentions/findMentions';
 import {readCampaign} from './readCampaign';
 import {splitCampaigns} from './splitCampaigns';
 
@@ -13,7 +13,7 @@ async function extractCampaigns(text: string): Promise<StatedCampaign[]> {
     return listedCampaigns;
   }
   const campaign = readCampaign(sentences);
-  return isCampaign(campaign, joinProse(sentences)) ? [campaign] : [];
+  return isCampaign(campaign, sentences) ? [campaign] : [];
 }
 
 export const ruleExtractor: NoticeExtractor = {extractCampaigns};

@@ -6,7 +6,7 @@ import {
 } from './campaignEvidence';
 import {findNames} from './fields/findNames';
 import {readKind} from './fields/readKind';
-import {readTitle} from './fields/readTitle';
+import {hasIntroducedName} from './fields/readTitle';
 import {joinProse} from './mentions/findMentions';
 import type {ParsedSentence} from './mentions/findMentions';
 import {readCampaign} from './readCampaign';
@@ -30,9 +30,6 @@ interface ListedCampaign {
   campaign: StatedCampaign;
   section: ParsedSentence[];
 }
-
-// The score of a name that the text introduces as the business.
-const MIN_INTRODUCED_TITLE_SCORE = 7;
 
 function hasName({prose}: ParsedSentence): boolean {
   return findNames(prose).length > 0;
@@ -142,7 +139,7 @@ function introducesOneCampaign(
   const introduction = sentences.slice(0, sentences.indexOf(firstSentence));
   return (
     firstSentence.opens !== 'tableRow' &&
-    (readTitle(introduction)?.score ?? 0) >= MIN_INTRODUCED_TITLE_SCORE &&
+    hasIntroducedName(introduction) &&
     !CAMPAIGN_COUNT_PATTERN.test(joinProse(introduction)) &&
     listed.filter(({section}) => CAMPAIGN_TYPE_PATTERN.test(joinProse(section)))
       .length < 2

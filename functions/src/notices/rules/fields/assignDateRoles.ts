@@ -4,7 +4,12 @@ import type {DateParts} from '../mentions/findDays';
 import {findLabels, quoteWithLabel} from '../mentions/findLabels';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {findTerms} from '../textSpans';
-import {DATE_LABELS, LIMIT_AFTER_PATTERN} from '../vocabulary/dates';
+import {CAMPAIGN_TYPE_PATTERN} from '../vocabulary/campaigns';
+import {
+  DATE_LABELS,
+  LIMIT_AFTER_PATTERN,
+  REASON_AFTER_PATTERN,
+} from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
 import {getLabelledRole, isCasualDay, isLimit} from './getLabelledRole';
 import type {DateRole, LabelledDate} from './getLabelledRole';
@@ -35,7 +40,19 @@ function inferRole(date: LabelledDate, topic: DateRole | null): DateRole {
   if ((date.isRevision || date.isSuperseded) && !parts.time) {
     return topic ?? 'visit';
   }
-  return parts.time || !isCasualDay(parts) ? 'visit' : 'unrelated';
+  if (parts.time) {
+    return 'visit';
+  }
+  if (isCasualDay(parts) || REASON_AFTER_PATTERN.test(date.after)) {
+    return 'unrelated';
+  }
+  const followsContent =
+    date.label?.value === 'content' &&
+    date.label.side === 'before' &&
+    !CAMPAIGN_TYPE_PATTERN.test(date.clauseBefore);
+  return followsContent || /^ ?(?:자정|midnight)/.test(date.after)
+    ? 'deadline'
+    : 'visit';
 }
 
 function isTopic(

@@ -22,7 +22,7 @@ function isNameWord(word: string): boolean {
 
 function maskRegionTags(prose: string): string {
   return prose.replace(/(?<=\[)[^[\]]{1,20}(?=\])/g, tag =>
-    REGION_PATTERN.test(tag.replace('/', ' ')) ? ' '.repeat(tag.length) : tag,
+    REGION_PATTERN.test(tag) ? ' '.repeat(tag.length) : tag,
   );
 }
 

@@ -2,14 +2,16 @@ import type {DateValue} from '../mentions/findDates';
 import {isCalendarDay} from '../mentions/findDays';
 import type {DateParts} from '../mentions/findDays';
 import type {LabelledMention} from '../mentions/findLabels';
-import {joinPatterns} from '../textSpans';
+import {findTerms, joinPatterns} from '../textSpans';
 import {AMOUNT_LABELS} from '../vocabulary/amounts';
+import {DELIVERY_PATTERN} from '../vocabulary/campaigns';
 import {
   DATE_EXCLUSION_PATTERN,
   DATE_LABELS,
   ESTIMATE_PATTERN,
   LIMIT_AFTER_PATTERN,
   LIMIT_BEFORE_PATTERN,
+  ON_DAY_AFTER_PATTERN,
   UNANCHORED_WEEK_PATTERN,
 } from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
@@ -24,8 +26,13 @@ const FEE_LABEL_PATTERN = joinPatterns(
 );
 const POSTING_PATTERN = joinPatterns(DATE_LABELS.content, DATE_LABELS.publish);
 
-function getClause({clauseBefore, clauseAfter}: LabelledDate): string {
-  return `${clauseBefore} ${clauseAfter}`;
+/** Words that lead to the next date belong to that date. */
+function getClause({
+  clauseBefore,
+  clauseAfter,
+  hasNextInClause,
+}: LabelledDate): string {
+  return hasNextInClause ? clauseBefore : `${clauseBefore} ${clauseAfter}`;
 }
 
 /** True for "5/19까지", "~5/19", "by May 19" and the end of a range. */
@@ -65,25 +72,36 @@ function isExcluded(date: LabelledDate): boolean {
   );
 }
 
+function isPublishDay(date: LabelledDate): boolean {
+  const {label, before, after, value} = date;
+  const isOnDay =
+    (label?.isAdjacent && / on $/.test(before)) ||
+    (ON_DAY_AFTER_PATTERN.test(after) && !isCasualDay(value.parts));
+  return (
+    label?.value === 'publish' ||
+    DATE_LABELS.publish.test(getClause(date)) ||
+    (isOnDay && !value.parts.time)
+  );
+}
+
 function getPostingRole(date: LabelledDate): DateRole | null {
-  const {label, value} = date;
-  const clause = getClause(date);
-  if (isLimit(date) || DATE_LABELS.deadline.test(clause)) {
+  const {label, value, clauseAfter, sentence} = date;
+  if (isLimit(date) || DATE_LABELS.deadline.test(getClause(date))) {
     return 'deadline';
   }
   if (
-    label?.value === 'publish' ||
-    DATE_LABELS.publish.test(clause) ||
-    (label?.isAdjacent && / on $/.test(date.before))
+    label?.side === 'before' &&
+    findTerms(clauseAfter, DATE_LABELS)[0]?.value === 'visit'
   ) {
-    return DATE_LABELS.deadline.test(date.sentence.heading)
-      ? 'deadline'
-      : 'publish';
+    return 'visit';
+  }
+  if (isPublishDay(date)) {
+    return DATE_LABELS.deadline.test(sentence.heading) ? 'deadline' : 'publish';
   }
   const isBareDay =
     !value.parts.time &&
     !isCasualDay(value.parts) &&
-    !/체험단/.test(date.clauseAfter);
+    !/체험단/.test(clauseAfter);
   return label?.isAdjacent && (label.side !== 'after' || isBareDay)
     ? 'deadline'
     : null;
@@ -91,18 +109,13 @@ function getPostingRole(date: LabelledDate): DateRole | null {
 
 /** In "리뷰는 방문하고 5/20까지" the visit is a step towards the post, and the date limits the post. */
 function limitsPosting(date: LabelledDate): boolean {
-  const {label, sentence, start, clauseBefore, clauseAfter, hasNextInClause} =
-    date;
+  const {label, sentence, start, clauseBefore} = date;
   const labelGap = sentence.text.slice(label?.end, start);
   const isLabelTheSubject =
     label?.side !== 'after' &&
     /^[일은는이가 :|▸~\t]*$/.test(labelGap) &&
     !/고 $/.test(clauseBefore);
-  const clause =
-    `${clauseBefore} ${hasNextInClause ? '' : clauseAfter}`.replace(
-      /\S* ?체험단/g,
-      '',
-    );
+  const clause = getClause(date).replace(/\S* ?체험단/g, '');
   return isLimit(date) && !isLabelTheSubject && POSTING_PATTERN.test(clause);
 }
 
@@ -115,15 +128,20 @@ function getVisitRole(date: LabelledDate): DateRole {
   if (label !== 'window' && limitsPosting(date)) {
     return 'deadline';
   }
-  if (label === 'booking') {
-    return 'unrelated';
-  }
+
   // "2시까지 와주세요" is an appointment, and "5/12~5/13 1박" is a stay.
   const isAppointment =
     rangeStart === null
       ? Boolean(parts.time)
-      : /\d박|\bnights?\b/.test(getClause(date));
-  return label === 'visit' && isAppointment ? 'visit' : 'window';
+      : /\d박|(?:\d|one|two)[ -]night/.test(getClause(date));
+  if (
+    label !== 'window' &&
+    isAppointment &&
+    DATE_LABELS.visit.test(getClause(date))
+  ) {
+    return 'visit';
+  }
+  return label === 'booking' ? 'unrelated' : 'window';
 }
 
 /** An unrelated word that only shares the clause leaves the role open. */
@@ -143,6 +161,10 @@ function getUnrelatedRole(date: LabelledDate): DateRole | null {
 }
 
 function getReceiptRole(date: LabelledDate): DateRole {
+  // With a time, "도착" and "arrive" are about the reader, unless a parcel is named.
+  if (date.value.parts.time && !DELIVERY_PATTERN.test(date.sentence.text)) {
+    return 'visit';
+  }
   if (limitsPosting(date)) {
     return 'deadline';
   }

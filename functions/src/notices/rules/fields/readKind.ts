@@ -9,12 +9,19 @@ import {
   VISIT_OFFER_PATTERN,
 } from '../vocabulary/campaigns';
 
+/** On a page about a 체험단, "기자단" on a line of its own is a menu entry. */
+function isArticle(prose: string): boolean {
+  return ARTICLE_PATTERN.test(
+    EXPERIENCE_PATTERN.test(prose) ? prose.replace(/^기자단$/m, '') : prose,
+  );
+}
+
 /** Returns `null` when `prose` has no word that tells the kinds apart. */
 export function readKind(
   prose: string,
   hasVisit: boolean,
 ): CampaignKind | null {
-  if (ARTICLE_PATTERN.test(prose) && !hasVisit) {
+  if (isArticle(prose) && !hasVisit) {
     return 'articlePublish';
   }
   if (EXPERIENCE_PATTERN.test(prose) || SITE_NAME_PATTERN.test(prose)) {

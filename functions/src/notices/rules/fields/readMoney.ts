@@ -30,7 +30,7 @@ const PAYER_CONTEXT_LENGTH = 40;
 /** True for an amount that ends a note or is a whole answer: "블로그 18000원", "9만원입니다". */
 function standsAlone({before, after}: LabelledAmount): boolean {
   return (
-    /^(?:입니다|이에요|이요)?[.!]?$|^ for the (?:post|reel|collab)/.test(
+    /^(?:입니다|이에요|이요)?(?:[.,!]|$)|^ for the (?:post|reel|collab)/.test(
       after,
     ) && /(?:^|, |까지 |발행 |블로그 |\d )$/.test(before)
   );

@@ -15,7 +15,9 @@ export interface TitleCandidate {
 }
 
 const MAX_TITLE_LENGTH = 40;
+const MIN_INTRODUCED_SCORE = 6;
 const CONTEXT_LENGTH = 30;
+const POSITION_PENALTY = 0.25;
 const COMMON_NOUN_WEIGHT = 0.25;
 const SCORES = {
   brandTag: 8,
@@ -31,7 +33,7 @@ const SCORES = {
 function scoreName(
   name: Token<string>,
   sentence: ParsedSentence,
-  isFirstSentence: boolean,
+  sentenceIndex: number,
 ): number {
   const {prose, heading, isSubject} = sentence;
   const before = prose.slice(
@@ -50,7 +52,7 @@ function scoreName(
     ...contextScores,
     isSubject ? SCORES.subject : 0,
     BUSINESS_TYPE_PATTERN.test(name.value) ? SCORES.businessType : 0,
-    isFirstSentence ? SCORES.firstSentence : 0,
+    Math.max(0, SCORES.firstSentence - sentenceIndex * POSITION_PENALTY),
     name.value.includes(' ') ? SCORES.severalWords : 0,
     before === '' && after === '' ? SCORES.wholeLine : 0,
   ].reduce((total, score) => total + score);
@@ -86,7 +88,7 @@ function listSentenceCandidates(
       .slice(name.start, name.end + Number(sentence.isSubject))
       .includes(']');
     const score =
-      scoreName(name, sentence, index === 0) + (isTagged ? SCORES.brandTag : 0);
+      scoreName(name, sentence, index) + (isTagged ? SCORES.brandTag : 0);
     const isCommonNoun =
       isSentenceCase(name, prose) || CATEGORY_ONLY_PATTERN.test(name.value);
     return {
@@ -136,4 +138,9 @@ export function readTitle(sentences: ParsedSentence[]): TitleCandidate | null {
     }
   }
   return best;
+}
+
+/** True when the text introduces a business or a product, and does not merely contain a noun. */
+export function hasIntroducedName(sentences: ParsedSentence[]): boolean {
+  return (readTitle(sentences)?.score ?? 0) >= MIN_INTRODUCED_SCORE;
 }

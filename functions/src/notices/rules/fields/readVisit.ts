@@ -2,12 +2,14 @@ import type {LocalTime} from '../../../../../lib/Domain/dates';
 import type {StatedDate} from '../../noticeExtractor';
 import {isCalendarDay} from '../mentions/findDays';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
+import {findTimes} from '../mentions/findTimes';
 import {
   NEUTRAL_DATE_LABEL_PATTERN,
   NON_VISIT_TIME_PATTERN,
 } from '../vocabulary/dates';
 import {filterDates, toStatedDate} from './assignDateRoles';
 import type {AssignedDate} from './assignDateRoles';
+import {isCasualDay} from './getLabelledRole';
 
 const MAX_TIME_DISTANCE_SENTENCES = 3;
 
@@ -16,11 +18,15 @@ function scoreVisit({
   isRevision,
   isLabelled,
   before,
+  after,
   value,
 }: AssignedDate): number {
+  const hasTime = Boolean(value.parts.time) || findTimes(after).length > 0;
+  if (isCasualDay(value.parts) && !hasTime && !isRevision) {
+    return 0;
+  }
   const hasLabel = isLabelled || NEUTRAL_DATE_LABEL_PATTERN.test(before);
-  const evidenceCount = Number(hasLabel) + Number(Boolean(value.parts.time));
-  return isRevision ? 3 : evidenceCount;
+  return isRevision ? 3 : Number(hasLabel) + Number(hasTime);
 }
 
 /** Beside a visit window, "토요일 17시 이후 방문" states opening hours and not a booking. */

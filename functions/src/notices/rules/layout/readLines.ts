@@ -8,6 +8,7 @@ import {
   MAIL_HEADER_PATTERN,
   QUOTE_HEADER_PATTERN,
   RELATED_CAMPAIGNS_PATTERN,
+  SENDER_HEADER_PATTERN,
   SENT_DATE_HEADER_PATTERN,
   SUBJECT_PREFIX_PATTERN,
 } from '../vocabulary/layout';
@@ -23,6 +24,7 @@ export interface Line {
 }
 
 const MAX_TIMESTAMP_LENGTH = 80;
+const MAX_HEADER_INDEX = 2;
 
 function parseTimestamp(text: string): LocalDate | null {
   const timestamp = text
@@ -95,7 +97,11 @@ function splitThread(texts: string[]): string[][] {
   const messages: string[][] = [[]];
   for (const text of texts) {
     const unquotedText = text.replace(/^(?:> ?)+/, '');
-    const startsFirstQuote = messages.length === 1 && text !== unquotedText;
+    const startsFirstQuote =
+      messages.length === 1 &&
+      (text !== unquotedText ||
+        (SENDER_HEADER_PATTERN.test(text) &&
+          messages[0].length > MAX_HEADER_INDEX));
     if (startsFirstQuote || QUOTE_HEADER_PATTERN.test(unquotedText)) {
       messages.push([]);
     }

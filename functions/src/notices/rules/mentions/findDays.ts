@@ -46,6 +46,10 @@ function getPeriodOffset(word: string): number {
 /** The forms that chrono's Korean and English parsers lack or misread. */
 const DAY_RULES: TokenRule<DateParts>[] = [
   [
+    /(?<=마감일?까지 )\d\d?일|(?<![\d월] ?)\d\d?일(?= ?남[았음은])/,
+    ([text]) => ({dayOffset: parseInt(text, 10)}),
+  ],
+  [
     new RegExp(
       String.raw`${NUMBER_START}(20\d\d|[2-9]\d)(?:\. ?|[/-])(\d\d?)(?:\. ?|[/-])(\d\d?)(?!\d)`,
     ),
@@ -113,7 +117,10 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     /(?<=마감(?:일|까지)? ?)D-(\d\d?|day)/i,
     ([, count]) => ({dayOffset: Number(count) || 0}),
   ],
-  [/(\d\d?)일 ?남/, ([, count]) => ({dayOffset: Number(count)})],
+  [
+    /(?<![가-힣])([금명])일(?=까지|[^가-힣]|$)/,
+    ([, word]) => ({dayOffset: word === '금' ? 0 : 1}),
+  ],
   [
     /(?:이번|금|다음|담|차) ?주(?: ?주?말)? ?(?=까지|안에|안으로|내로|중으로)|\bend of (?:the |this |next )?week/i,
     ([text]) => ({weekOffset: getPeriodOffset(text), weekday: 0}),

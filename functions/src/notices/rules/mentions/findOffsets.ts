@@ -63,7 +63,10 @@ const OFFSET_RULES: TokenRule<number>[] = [
     countDays,
   ],
   [
-    new RegExp(String.raw`\b(?:within|you have|due in) ${DURATION}`, 'i'),
+    new RegExp(
+      String.raw`\b(?:within|you(?:'ll)? have|due in|take up to) ${DURATION}`,
+      'i',
+    ),
     countDays,
   ],
   [new RegExp(`${DURATION}(?= (?:after|from) )`, 'i'), countDays],

@@ -14,13 +14,13 @@ export const AMOUNT_LABELS = {
     /\b(?:reimburs\w+|refund\w*|pay you back)\b/,
   ),
   other: joinPatterns(
-    /(?:교통|유류|주유|주차|거마|소품|재료|편집|활용|출장|택시|촬영|이동) ?(?:지원)?비|(?<![가-힣])차비|기름값|지원금(?!액)|활용료|보너스|인센티브/,
-    /\b(?:(?:transport\w*|travel|fuel|taxi|props?|usage)(?: fee)?|allowance|stipend|bonus)\b/,
+    /(?:교통|유류|주유|주차|거마|소품|재료|편집|활용|출장|택시|촬영|이동|숙박|의상) ?(?:지원)?비|(?<![가-힣])차비|기름값|지원금(?!액)|활용료|보너스|인센티브/,
+    /\b(?:(?:transport\w*|travel|fuel|taxi|cab|gas|props?|usage)(?: fee)?|allowance|stipend|bonus)\b/,
   ),
   /** A fee whose type follows from the kind of campaign. */
   payment: joinPatterns(
-    /비용|페이|보수|수고비|현금|건당|리워드/,
-    /\b(?:compensation|rate|budget|pay(?:s|ing|ment)?|paid|offer|transfer|you'll (?:receive|get)|we'll send)\b/,
+    /비용|페이|보수|수고비|사례|건당|리워드|(?<![가-힣] ?)금액/,
+    /\b(?:compensation|rate|budget|pay(?:s|ing|ment)?|paid|offer|transfer|in it for you|you'll (?:receive|get)|we'll send)\b/,
   ),
   benefit: joinPatterns(
     /상당|어치|짜리|[가-힣]{2}권|정상?가|(?:소비자|판매|출고|제품)가|제공|혜택|지원 ?금액|제품|상품|코스|객실|세트|공짜|무료|증정|자유 ?이용|드시|기프티콘|카드/,

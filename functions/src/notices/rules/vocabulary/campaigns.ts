@@ -5,7 +5,8 @@ export const SITE_NAME_PATTERN =
 
 export const ARTICLE_PATTERN = joinPatterns(
   /기자단|보도 ?자료|원고 ?(?:배포|배정|게재|발행|제공)|(?:완성된|첨부한|준비된|이번|드린|드리는) 원고(?![료비])|원고[는를가도랑와]? ?(?:사진 )?(?:다 |모두 |저희가 )?(?:있|드[리릴려립]|보내|전달|준비|나와)/,
-  /\b(?:press release|advertorial|guest post|pre-?written|ready-made|placement|article|(?:finished|supplied|attached) (?:copy|post|text))\b/,
+  /(?:글|사진|이미지|문구)[과와랑] (?:글|사진|이미지|문구|원고)[은는을를] (?:저희|모두|다 |드|제공|보내|전달)|복붙|그대로 (?:올[리려]|게[재시]|발행|붙여)/,
+  /\b(?:paste|text and (?:images|photos)|we've written|copy(?:'s| is) (?:done|ready|attached)|press release|advertorial|guest post|pre-?written|ready-made|placement|article|(?:finished|supplied|attached) (?:copy|post|text))\b/,
 );
 
 export const EXPERIENCE_PATTERN = joinPatterns(
@@ -14,8 +15,8 @@ export const EXPERIENCE_PATTERN = joinPatterns(
 );
 
 export const SPONSORSHIP_PATTERN = joinPatterns(
-  /협찬|협업|광고비|초[대청]|대접|모시고 싶|선물로 보내|시딩|콜라보/,
-  /\b(?:sponsor\w*|collab\w*|partnership|gift(?:ed|ing)?|pr (?:box|package)|brand deals?|invit\w+|complimentary|on the house|on us|host you|our guest|a free|we'd (?:love|like))\b/,
+  /협찬|협업|광고비|초[대청]|대접|모시고 싶|모십니다|선물로 보내|시딩|콜라보/,
+  /\b(?:sponsor\w*|collab\w*|partnership|gift(?:ed|ing)?|pr (?:box|package)|brand deals?|invit\w+|complimentary|comped|on the house|on us|host you|our guest|a free|we'd (?:love|like))\b/,
 );
 
 export const CAMPAIGN_TYPE_PATTERN = joinPatterns(
@@ -41,7 +42,7 @@ export const VISIT_OFFER_PATTERN = joinPatterns(
 );
 
 export const DELIVERY_PATTERN = joinPatterns(
-  /배송|발송|택배|출고|수령|제품|보내 ?드/,
+  /배송|발송|택배|출고|수령|제품|보내 ?드|부[쳐치]/,
   /\b(?:ship\w*|deliver(?:y|ed)|send(?:ing)?|sent|mail\w*|gift\w*|courier|dispatch\w*|(?:its|your) way)\b/,
 );
 
@@ -70,3 +71,13 @@ export const CAMPAIGN_COUNT_PATTERN =
 
 export const REVIEW_PATTERN =
   /리뷰|후기|포스팅|원고|업로드|발행|\b(?:review|post|article|video)\b/i;
+
+/** Marks a message about an application or a finished campaign, when it also has no posting date. */
+export const NO_WORK_PATTERN = joinPatterns(
+  /아쉽|아쉬[운워]|안타깝|신청[이을]? ?(?:접수|완료)|신청(?:할|하세요|해 ?보|하는지)|선정되시면|모집 ?(?:중|합니다|해요)|(?:지급|정산|입금|출금|등록|검수|승인)[이가]? ?완료/,
+  /\b(?:unfortunately|regret|application (?:was |has been )?received|(?:has been|was) (?:paid|approved))\b/,
+);
+
+/** Words with which a business addresses the reader directly. */
+export const OFFER_PATTERN =
+  /저희|드릴게요|드리고 싶|드리려|\b(?:we|our|us)\b/i;

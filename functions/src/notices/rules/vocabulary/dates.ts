@@ -24,7 +24,7 @@ export const DATE_LABELS = {
     /올리신|올려 ?주신|쓰신|작성하신|연락(?! ?드)/,
     /\b(?:appl(?:y|ications?)|rsvp|reply|respond|confirm by|let (?:us|me) know|sign(?:ed)?|invoices?|insights?|feedback|cancel\w*)\b/,
     /\b(?:ship\w*|dispatch\w*|warehouse|courier|(?:goes|went) out|mail(?:ed|ing)|sending|eta|returns?(?! we))\b/,
-    /\b(?:launch\w*|sale|discount|code|expires?|opens?|runs|check-?out|departure|message us|away)\b/,
+    /\b(?:launch\w*|sale|discount|code|expires?|opens?|runs|check-?out|departure|message us|away|your \w+ from)\b/,
   ),
   payment: includeDeadlineWord(
     /입금|정산|지급|송금|이체|페이백|환급/,
@@ -49,17 +49,17 @@ export const DATE_LABELS = {
   visit: joinPatterns(
     /방문(?!형|자)|체험(?! ?단)|이용(?!권)|일시|행사|내원|내방|참석|관람|투어|픽업|체크 ?인|입실|투숙|숙박(?!권)/,
     /촬영(?!권)|상담|피팅|가봉|시술|수업|클래스|레슨|강습|시식|시음|식사(?!권)|디너(?!의)|(?<!브)런치/,
-    /오[시세셔]|와 ?주|들러|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기로|자리|초[대청]/,
+    /오[시세셔]|와 ?주|들러|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기로|가야|오십|자리|초[대청]/,
     /\b(?:visit\w*|invit\w+|host|join us|have you|see you|com(?:e|ing)|going|check-?in|arrival|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
   ),
-  deadline: joinPatterns(/마감|기한|데드라인/, /\b(?:due|deadline)\b/),
+  deadline: joinPatterns(/마감|기한|데드라인/, /\b(?:due|deadline|cut-?off)\b/),
   publish: joinPatterns(
-    /발행|게재(?!료)|게시(?![물글])|업로드|공개|올[려리릴]|(?:포스팅|등록) ?(?:지정)?(?:일|날짜)|지정일/,
+    /발행|게재(?!료)|게시(?![물글])|업로드|업뎃|송출|공개|올[려리릴]|(?:포스팅|등록) ?(?:지정)?(?:일|날짜)|지정일/,
     /\b(?:publi(?:sh\w*|cation)|upload\w*|live|go(?:es)? up|(?:is|be|put) up|post(?:ed|ing date| it| on| date))\b/,
   ),
   content: joinPatterns(
     ...Object.values(PLATFORM_TERMS),
-    /리뷰(?!어)|후기|포스팅|[콘컨]텐츠|게시[물글]|영상|(?<![가-힣])글(?!자|램)|작성|등록|제출|써|쓰[면기]|남겨/,
+    /(?<!프)리뷰(?!어)|후기|포스팅|[콘컨]텐츠|게시[물글]|영상|(?<![가-힣])글(?!자|램)|작성|등록|제출|써|쓰[면기]|남겨/,
     /\b(?:reviews?(?! campaign)|post(?:s|ing)?|write-?up|content|video|vlog|story|article|submi\w+)\b/,
   ),
 };
@@ -69,14 +69,15 @@ export type DateLabel = keyof typeof DATE_LABELS;
 /** In the date's own clause, these cancel any label: "게시물은 12/31까지 유지". */
 export const DATE_EXCLUSION_PATTERN = joinPatterns(
   /유지|보관|삭제|휴[무관진업점]|연휴|공휴일|쉽니다|쉬는|쉬어|만석|대관|제외|(?:방문|체험|예약|이용)[은는이가]? ?(?:불가|어렵|어려|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
-  /\b(?:keep|remain|stay (?:up|live|public)|avoid|exclusiv\w+|closed|unavailable|fully booked|blackout)\b/,
+  /우천 ?시|비 ?오면|(?:변경|연기|취소|거절)될 수/,
+  /\b(?:keep|remain|stay (?:up|live|public)|avoid|exclusiv\w+|closed|unavailable|fully booked|blackout|rain date|if it rains)\b/,
 );
 
 export const LIMIT_BEFORE_PATTERN =
-  /(?:~|늦어도|\b(?:by|before|until|till|through|no later than)\b:?(?: the)?) ?$/i;
+  /(?:(?<![가-힣~])~|~(?! )|늦어도|\b(?:by|before|until|till|through|no later than)\b:?(?: the)?) ?$/i;
 
 export const LIMIT_AFTER_PATTERN =
-  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|중으로|at the latest)/;
+  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|이전|중으로|넘기|at the latest)/;
 
 /** Text before a value that is no longer valid. */
 export const SUPERSEDED_BEFORE_PATTERN =
@@ -84,14 +85,14 @@ export const SUPERSEDED_BEFORE_PATTERN =
 
 /** Text after a value that is no longer valid. */
 export const SUPERSEDED_AFTER_PATTERN =
-  /^\)?(?:까지)? ?(?:말고|[이가] ?아니|아니[고라]|대신|이?[였었](?:는데|지만|으나|던))/;
+  /^\)?(?:까지)? ?(?:말고|[이가] ?아니|아니[고라]|대신|인 줄|이?[였었](?:는데|지만|으나|던))/;
 
 /** The whole text between an old value and its replacement. */
 export const REPLACEMENT_GAP_PATTERN = /^\)?(?:까지)? ?(?:→|에서|to) ?~?$/;
 
 export const REVISION_PATTERN = joinPatterns(
   /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|정정|수정|오타|그럼/,
-  /로 ?(?:할[게께]|하겠|하죠|해 ?[주드둘]|맞춰|확정)/,
+  /로 ?(?:할[게께]|하겠|하죠|하고 |다시|해 ?[주드둘]|맞춰|확정)/,
   /\b(?:mov(?:e|ed|ing)|push\w*|chang\w+|resched\w+|extend\w*|postpon\w+|instead|meant|correction|make (?:it|that)|works|could we do|raised?|bump\w*|is now)\b/,
 );
 
@@ -109,3 +110,11 @@ export const UNANCHORED_WEEK_PATTERN =
 /** An arrival that is only an estimate is no base for a deadline. */
 export const ESTIMATE_PATTERN =
   /예정|예상|쯤|즈음|전후|듯|\b(?:around|about|should|estimated|expected)\b/i;
+
+/** Text after a date on which something happens, as opposed to a date by which it does. */
+export const ON_DAY_AFTER_PATTERN =
+  /^\)? ?(?:(?:아침|오전|오후|저녁|밤) ?)?(?:에(?![는서])|당일|고정|지정|exactly)/;
+
+/** Text after a date that is given only as a reason: "식이 2월 20일이시니". */
+export const REASON_AFTER_PATTERN =
+  /^(?:이?(?:시니|니까|라서?|시라)|[은는] \S+니까)/;

@@ -41,7 +41,7 @@ export const BOILERPLATE_LINE_PATTERN = joinPatterns(
   /^(?:저장한 날짜|date saved|to|cc|받는 ?사람|참조) ?:/,
   /^[\w.]+ · instagram$|^팔로워 [\d,.]+|^(?:읽음|seen|프로필 보기|로그인)$/,
   /^(?:홈|home) ?>|이용약관|개인정보 ?처리방침|사업자 ?등록 ?번호|all rights reserved|카카오 ?채널$/,
-  /^(?:(?:홈|전체|지역|제품|맛집|뷰티|여행|숙박|문화|생활|식품|배송|기자단|체험단|커뮤니티|이벤트|공지사항)(?:[\s|·]+|$)){3,}$/,
+  /^(?:(?:홈|전체|지역|제품|맛집|뷰티|여행|숙박|문화|생활|식품|배송|기자단|체험단|커뮤니티|이벤트|공지사항|구매평|프리미엄|검색|마이페이지|로그인|회원가입|고객센터)(?:[\s|·]+|$)){3,}$/,
   /^(?:\d{1,2}\s){6}\d{1,2}$|^일\s월\s화\s수/,
 );
 
@@ -86,3 +86,6 @@ export const NON_PROSE_PATTERN = joinPatterns(
   /#[^\s#]+/,
   /(?<=[시구군동읍면] [가-힣\d]{1,10}(?:로|길) ?)\d+(?:-\d+)?/,
 );
+
+/** Below the top of a mail, this header starts a quoted one. */
+export const SENDER_HEADER_PATTERN = /^(?:from|보낸 ?사람) ?:/i;

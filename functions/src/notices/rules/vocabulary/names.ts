@@ -22,7 +22,7 @@ const GENERIC_NOUNS = toAlternation(`
 
 const FUNCTION_WORDS = toAlternation(`
   네 넵 예 아 앗 오 저 나 내 제 저희 우리 여기 이 그 또 및 외 등 첫 한 두 세 둘 총 각 더 꼭 잘 안 다 새 새로 연 된 온 할 갈 감 함 됨 나온 밀린 작은 다른 모든 모두
-  그리고 그럼 혹시 먼저 다시 직접 아직 이미 바로 너무 정말 역시 같은 나의 위한 대한 언니 오빠 누나 엄마 아빠 동생 친구 남편 아내 여보 짝꿍 예랑 그거 이거 됐어 맞아 있어 했어 문을 후 전 뒤`);
+  그리고 그럼 혹시 먼저 다시 직접 아직 이미 바로 너무 정말 역시 같은 나의 좋은 위한 대한 언니 오빠 누나 엄마 아빠 동생 친구 남편 아내 여보 짝꿍 예랑 그거 이거 됐어 맞아 있어 했어 문을 후 전 뒤`);
 
 const PARTICLES =
   '으로|에서|에게|께서|이랑|이고|인데|이야|이요|[은는이가을를의에엔로와과도만랑야요]';
@@ -38,7 +38,7 @@ export const NON_NAME_WORD_PATTERN = joinPatterns(
 
 /** A particle or copula that ends a name: "밤비늘이에요", "백송메밀의". */
 export const NAME_SUFFIX_PATTERN =
-  /(?<=[가-힣A-Za-z\d]{2})(?:입니[다더]|이에요|예요|에요|인데요|이고요|이라고|에서는?|[의에])$/;
+  /(?<=[가-힣A-Za-z\d]{2})(?:입니[다더]|이에요|예요|에요|인데요|이고요|이라고|에서는?|의|(?<![뜰틀]리)에)$/;
 
 export const COMMON_ENGLISH_WORDS = new Set(
   `a about after all also an and any are as at be before best both but by can could dear do done first for from good great
@@ -55,14 +55,14 @@ export const COMMON_ENGLISH_WORDS = new Set(
   ),
 );
 
-/** Campaign sites put the district in brackets before the name. */
-export const REGION_PATTERN = new RegExp(
-  `^(?:${toAlternation(`
+const REGION = `(?:${toAlternation(`
   서울 경기 인천 부산 대구 대전 광주 울산 세종 강원 충북 충남 전북 전남 경북 경남 제주
   수원 성남 분당 판교 용인 고양 일산 부천 안양 안산 화성 동탄 평택 파주 김포 하남 남양주 의정부 가평 양평 송도
   청주 천안 전주 여수 순천 포항 경주 창원 김해 춘천 원주 강릉 속초 해운대 서면
-  강남 강북 강동 강서 서초 송파 잠실 마포 홍대 합정 연남 망원 신촌 성수 건대 종로 을지로 용산 이태원 한남 압구정 청담 신사 역삼 여의도 영등포 노원`)})[시구동역]?(?: |$)`,
-);
+  강남 강북 강동 강서 서초 송파 잠실 마포 홍대 합정 연남 망원 신촌 성수 건대 종로 을지로 용산 이태원 한남 압구정 청담 신사 역삼 여의도 영등포 노원`)})[시구동역]?(?![가-힣])`;
+
+/** Campaign sites put the district in brackets before the name. */
+export const REGION_PATTERN = new RegExp(`^${REGION}`);
 
 interface NameContext {
   before?: RegExp;
@@ -83,6 +83,7 @@ export const NAME_CONTEXTS: NameContext[] = [
     score: 4,
   },
   {before: /\] ?$/, score: 4},
+  {before: new RegExp(String.raw`\[${REGION}[^\]]*\] ?$`), score: 6},
   {before: /[[【<]$/, after: /^[\]】>]/, score: 4},
   {before: /['"「『]$/, after: /^['"」』]/, score: 4},
   {before: /(?:브랜드|업체|쇼핑몰|회사|가게|전문|여기) '?$/, score: 4},
@@ -97,14 +98,16 @@ export const NAME_CONTEXTS: NameContext[] = [
     score: 4,
   },
   {after: new RegExp(`^의? (?:${JOB_TITLES})`), score: 7},
-  {after: /^['"]? ?(?:입니[다더]|이에요|예요|인데요|이?라고 합니다)/, score: 5},
+  {
+    after: /^['"]? ?(?:입니[다더]|이에요|예요|인데요|이?라고 (?:합니다|해요))/,
+    score: 5,
+  },
   {after: /^에서 /, score: 3},
   {
     before:
-      /(?:체험단|기자단|협찬|제안|요청|안내|초대|초청|니다|placement|invitation|collaboration|details|you) ?(?:[-:] |\()$/i,
+      /(?:체험단|기자단|협찬|제안|요청|안내|초대|초청|협업|니다|placement|invitation|collaboration|details|you) ?(?:[-:] |\()$/i,
     score: 8,
   },
-  {after: /^[이가은는]? ?\(?\ufffc/, score: 1},
   {
     before:
       /\b(?:from|it's|this is|we're|we are|at|with|for|for the|on the) (?:the )?$/i,
@@ -123,7 +126,7 @@ const BUSINESS_TYPES = toAlternation(`
 
 const CATEGORIES = toAlternation(`
   맛집 뷰티 여행 숙소 화장품 웨딩 신혼 예물 예복 스냅 부케 반지 청첩장 메이크업 혼수 가전 팝업 스토어
-  봄 여름 가을 겨울 시즌 신년 주말 평일 무료 오픈 기념 할인 이벤트 시식회 투어`);
+  봄 여름 가을 겨울 시즌 신년 새해 설 추석 선물 세트 주말 평일 무료 오픈 기념 할인 이벤트 시식회 투어`);
 
 /** The last word of a business name. */
 export const BUSINESS_TYPE_PATTERN = new RegExp(`(?:${BUSINESS_TYPES})$`);
