@@ -1,3 +1,38 @@
 import type * as ko from '../ko';
 
-export const earnings: typeof ko.earnings = {};
+export const earnings: typeof ko.earnings = {
+  export: 'Export',
+  periodType: 'Period',
+  month: 'Month',
+  year: 'Year',
+  current: {month: 'This month', year: 'This year'},
+  yearTitle: '{{year}}',
+  previousYear: 'Previous year',
+  nextYear: 'Next year',
+  expected: 'Expected',
+  afterTax: 'Estimated tax {{tax}} · Net {{net}}',
+  refunds: 'Purchase refunds',
+  notIncome: 'Not counted as income',
+  chart: 'Expected fees over six months',
+  undated: {
+    hint: 'Not counted in any month.',
+    fees: 'Fees',
+    settledPart: 'Includes {{amount}} settled',
+  },
+  received: 'Received (gross)',
+  tax: 'Estimated tax (3.3%)',
+  net: 'Net',
+  netAmount: 'Net {{amount}}',
+  byMonth: 'By month paid',
+  noIncome: 'No fee was settled in this year.',
+  owed_one: '{{count}} payment to receive',
+  owed_other: '{{count}} payments to receive',
+  unsettledTotal: 'Unsettled total',
+  latePart: 'Includes {{amount}} late',
+  refundTotal: 'Refunds due',
+  empty: {
+    title: 'No payments to receive',
+    message: "Add a fee to a campaign, and it stays here until you're paid.",
+    addCampaign: 'Add a campaign',
+  },
+};

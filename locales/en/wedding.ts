@@ -11,6 +11,7 @@ export const wedding: typeof ko.wedding = {
   emptyHint:
     'Tap a category to add something to prepare. Link a sponsored item to its campaign.',
   progress: '{{doneCount}} / {{itemCount}} · {{donePercent}}%',
+  noItems: 'No items',
   progressOf: '{{category}} progress',
   add: 'Add item',
   addTo: 'Add item to {{category}}',

@@ -1,1 +1,37 @@
-export const earnings = {};
+export const earnings = {
+  export: '내보내기',
+  periodType: '기간 단위',
+  month: '월별',
+  year: '연도별',
+  current: {month: '이번 달', year: '올해'},
+  yearTitle: '{{year}}년',
+  previousYear: '이전 해',
+  nextYear: '다음 해',
+  expected: '예정 금액',
+  afterTax: '예상 세금 {{tax}} · 실수령 {{net}}',
+  refunds: '구매 환급',
+  notIncome: '수입에는 넣지 않아요',
+  chart: '최근 6개월 예정 금액',
+  undated: {
+    hint: '월별 합계에는 들어가지 않아요.',
+    fees: '수입',
+    settledPart: '정산 완료 {{amount}} 포함',
+  },
+  received: '받은 금액 (세전)',
+  tax: '예상 세금 (3.3%)',
+  net: '실수령액',
+  netAmount: '실수령 {{amount}}',
+  byMonth: '입금된 달 기준',
+  noIncome: '이 해에 정산 완료한 수입이 없어요.',
+  owed_one: '받을 돈 {{count}}건',
+  owed_other: '받을 돈 {{count}}건',
+  unsettledTotal: '미정산 합계',
+  latePart: '입금 지연 {{amount}} 포함',
+  refundTotal: '돌려받을 구매 환급',
+  empty: {
+    title: '받을 돈이 없어요',
+    message:
+      '캠페인에 원고료나 협찬비를 적어 두면 입금될 때까지 여기서 챙겨 드려요.',
+    addCampaign: '캠페인 추가',
+  },
+};

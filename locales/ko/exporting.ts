@@ -1,1 +1,45 @@
-export const exporting = {};
+export const exporting = {
+  title: '엑셀로 내보내기',
+  range: '기간',
+  preset: {
+    thisMonth: '이번 달',
+    lastMonth: '지난달',
+    thisYear: '올해',
+    lastYear: '작년',
+    all: '전체 기간',
+  },
+  start: '시작일',
+  end: '종료일',
+  rangeHint:
+    '방문일, 발행일이나 마감이 기간 안에 있는 캠페인과 그 정산, 그리고 기간 안에 받았거나 받을 돈을 담아요.',
+  sheets: '담을 시트',
+  sheet: {campaigns: '캠페인', progress: '협찬 진행', settlements: '정산'},
+  sheetOption_one: '{{name}} · {{rowCount}}건',
+  sheetOption_other: '{{name}} · {{rowCount}}건',
+  generate: '엑셀 파일 만들기',
+  writing: '엑셀 파일을 만들고 있어요',
+  emptyNotice: '이 기간에는 내보낼 기록이 없어요. 파일에는 제목 줄만 담겨요.',
+  fieldError: {
+    reversedRange: '종료일이 시작일보다 빨라요.',
+    noSheet: '시트를 하나 이상 골라 주세요.',
+  },
+  failure: {
+    write:
+      '파일을 만들지 못했어요. 휴대폰 저장 공간을 확인하고 다시 시도해 주세요.',
+    share: '공유 창을 열지 못했어요. 다시 시도해 주세요.',
+  },
+  total: '합계',
+  column: {
+    status: '상태',
+    platform: '플랫폼',
+    postedAt: '게시일',
+    postedUrl: '리뷰 링크',
+    paymentType: '항목',
+    grossKrw: '수입 (세전)',
+    taxKrw: '예상 세금',
+    netKrw: '실수령액',
+    settledKrw: '정산 완료 금액',
+    unsettledKrw: '미정산 금액',
+    refundKrw: '구매 환급',
+  },
+};

@@ -9,6 +9,7 @@ export const wedding = {
   emptyHint:
     '분류를 눌러 준비할 일을 추가해 보세요. 협찬받는 항목은 캠페인과 연결할 수 있어요.',
   progress: '{{doneCount}} / {{itemCount}} · {{donePercent}}%',
+  noItems: '항목 없음',
   progressOf: '{{category}} 진행률',
   add: '항목 추가',
   addTo: '{{category}} 항목 추가',

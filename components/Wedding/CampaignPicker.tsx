@@ -1,0 +1,96 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Campaign} from '../../lib/Domain/campaign';
+import {
+  EMPTY_CAMPAIGN_FILTER,
+  filterCampaigns,
+  sortCampaigns,
+} from '../../lib/Domain/campaignList';
+import {getActivityDate} from '../../lib/Domain/Earnings/benefitTotals';
+import {joinLabels} from '../../lib/Helpers/labels';
+import {useToday} from '../../lib/Hooks/useAppServices';
+import {useLocalizer} from '../../lib/Hooks/useLocalizer';
+import {useCampaigns} from '../../lib/Hooks/useRecords';
+import {layout} from '../../styles/layout';
+import {SCREEN_MARGIN} from '../../styles/theme';
+import {StatusBadge} from '../Campaign/StatusBadge';
+import {AppText} from '../Common/AppText';
+import {ListRow} from '../Common/ListRow';
+import {SearchField} from '../Form/SearchField';
+import {Sheet} from '../Modals/Sheet';
+
+interface CampaignPickerProps {
+  onSelect(campaignId: string): void;
+  onClose(): void;
+}
+
+export function CampaignPicker({
+  onSelect,
+  onClose,
+}: CampaignPickerProps): ReactElement {
+  const {t, formatAmount, formatDate} = useLocalizer();
+  const today = useToday();
+  const allCampaigns = useCampaigns();
+  const [query, setQuery] = useState('');
+  const campaigns = useMemo(
+    () => sortCampaigns(allCampaigns, today),
+    [allCampaigns, today],
+  );
+  const matches = useMemo(
+    () => filterCampaigns(campaigns, {...EMPTY_CAMPAIGN_FILTER, query}),
+    [campaigns, query],
+  );
+
+  function renderCampaign(campaign: Campaign): ReactElement {
+    const date = getActivityDate(campaign);
+    const {benefitValueKrw} = campaign;
+    return (
+      <ListRow
+        title={campaign.title}
+        subtitle={joinLabels([
+          campaign.brand,
+          date && formatDate(date),
+          benefitValueKrw === null ? null : formatAmount(benefitValueKrw),
+        ])}
+        trailing={<StatusBadge campaign={campaign} />}
+        onPress={() => onSelect(campaign.id)}
+      />
+    );
+  }
+
+  return (
+    <Sheet isTall title={t('wedding.form.chooseCampaign')} onClose={onClose}>
+      <View style={styles.search}>
+        <SearchField
+          label={t('campaignList.search')}
+          placeholder={t('campaignList.searchPlaceholder')}
+          query={query}
+          onChange={setQuery}
+        />
+      </View>
+      <FlashList
+        // A new key returns the list to the top for each query.
+        key={query}
+        data={matches}
+        keyExtractor={campaign => campaign.id}
+        renderItem={({item}) => renderCampaign(item)}
+        ListEmptyComponent={
+          <AppText color="secondaryText" style={styles.empty}>
+            {campaigns.length === 0
+              ? t('wedding.picker.noCampaigns')
+              : t('wedding.picker.noMatch')}
+          </AppText>
+        }
+        contentContainerStyle={layout.screenContent}
+        keyboardShouldPersistTaps="handled"
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingBottom: 8, paddingHorizontal: SCREEN_MARGIN},
+  empty: {paddingVertical: 32, textAlign: 'center'},
+});

@@ -1,0 +1,4 @@
+declare module 'exceljs/dist/exceljs.bare.min.js' {
+  const exceljs: Pick<typeof import('exceljs'), 'Workbook'>;
+  export default exceljs;
+}
