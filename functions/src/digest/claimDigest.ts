@@ -8,7 +8,7 @@ import {RETENTION_DAYS} from '../../../lib/Domain/records';
 import {buildDigestMessage} from '../../../lib/Helpers/digestMessage';
 import type {DigestMessage} from '../../../lib/Helpers/digestMessage';
 import {getTranslator} from '../../../locales';
-import {readAccountState} from '../messaging/accountState';
+import {runAccountTransaction} from '../messaging/accountState';
 import type {AccountState} from '../messaging/accountState';
 import type {OutgoingMessage} from '../messaging/messageSender';
 import {
@@ -176,21 +176,24 @@ export function claimDigest(
   {firestore, getNow}: ServerContext,
   userId: string,
 ): Promise<DigestClaim | null> {
-  return firestore.runTransaction(async transaction => {
-    const state = await readAccountState(firestore, transaction, userId);
-    const now = getNow();
-    const isDue = (state.user.nextDigestAt ?? Infinity) <= now;
-    if (!isDue) {
-      return null;
-    }
-    if (state.deletionMarker.exists) {
-      transaction.update(state.userReference, {nextDigestAt: null});
-      return null;
-    }
-    const context = {firestore, transaction, state, now};
-    const queuedDigest = await readQueuedDigest(context);
-    return queuedDigest
-      ? claimRetry(context, queuedDigest)
-      : claimFirstAttempt(context);
-  });
+  return runAccountTransaction(
+    firestore,
+    userId,
+    async (transaction, state) => {
+      const now = getNow();
+      const isDue = (state.user.nextDigestAt ?? Infinity) <= now;
+      if (!isDue) {
+        return null;
+      }
+      if (state.deletionMarker.exists) {
+        transaction.update(state.userReference, {nextDigestAt: null});
+        return null;
+      }
+      const context = {firestore, transaction, state, now};
+      const queuedDigest = await readQueuedDigest(context);
+      return queuedDigest
+        ? claimRetry(context, queuedDigest)
+        : claimFirstAttempt(context);
+    },
+  );
 }

@@ -2,7 +2,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import type {Timestamp} from '../../../lib/Domain/dates';
-import {readAccountState} from '../messaging/accountState';
+import {runAccountTransaction} from '../messaging/accountState';
 import type {MessageSender, SendReceipt} from '../messaging/messageSender';
 import {getUsersCollection} from '../shared/firestoreLayout';
 import type {ServerContext} from '../shared/serverContext';
@@ -31,12 +31,15 @@ async function recordResult(
   digest: DailyDigest,
   receipt: SendReceipt | null,
 ): Promise<void> {
-  await firestore.runTransaction(async transaction => {
-    const state = await readAccountState(firestore, transaction, digest.userId);
-    if (!state.deletionMarker.exists) {
-      closeDigest(transaction, state, digest, receipt);
-    }
-  });
+  await runAccountTransaction(
+    firestore,
+    digest.userId,
+    async (transaction, state) => {
+      if (!state.deletionMarker.exists) {
+        closeDigest(transaction, state, digest, receipt);
+      }
+    },
+  );
 }
 
 /** Returns `false` when there was nothing to send, and rejects when the send fails. */

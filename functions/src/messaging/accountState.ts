@@ -43,7 +43,7 @@ export function getProfileReference(
   return getRecordsCollection(firestore, userId).doc(`profile:${userId}`);
 }
 
-export async function readAccountState(
+async function readAccountState(
   firestore: Firestore,
   transaction: Transaction,
   userId: string,
@@ -65,4 +65,14 @@ export async function readAccountState(
     profile: record?.type === 'profile' ? record.data : null,
     deletionMarker,
   };
+}
+
+export function runAccountTransaction<Result>(
+  firestore: Firestore,
+  userId: string,
+  task: (transaction: Transaction, state: AccountState) => Promise<Result>,
+): Promise<Result> {
+  return firestore.runTransaction(async transaction =>
+    task(transaction, await readAccountState(firestore, transaction, userId)),
+  );
 }

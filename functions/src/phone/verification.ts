@@ -2,7 +2,10 @@ import type {Transaction} from 'firebase-admin/firestore';
 import type {Profile} from '../../../lib/Domain/profile';
 import type {SyncRecord} from '../../../lib/Domain/records';
 import {getNextDigestAt} from '../digest/digestSchedule';
-import {getProfileReference, readAccountState} from '../messaging/accountState';
+import {
+  getProfileReference,
+  runAccountTransaction,
+} from '../messaging/accountState';
 import type {
   AccountState,
   MessagingUserDocument,
@@ -33,27 +36,26 @@ export async function recordVerification(
   userId: string,
   phone: string,
 ): Promise<void> {
-  await context.firestore.runTransaction(async transaction => {
-    const state = await readAccountState(
-      context.firestore,
-      transaction,
-      userId,
-    );
-    const {deletionMarker, profile, user} = state;
-    assertAccountNotDeleted(deletionMarker);
-    const isInProfile = profile?.phone === phone;
-    if (isInProfile && user.verifiedPhone === phone) {
-      return;
-    }
-    writeUserChanges(context, transaction, state, {
-      verifiedPhone: phone,
-      phoneVerification: {
-        verifiedAt: context.getNow(),
-        previousPhone: profile?.phone ?? null,
-        settingsHash: isInProfile ? hashSettings(profile) : null,
-      },
-    });
-  });
+  await runAccountTransaction(
+    context.firestore,
+    userId,
+    async (transaction, state) => {
+      const {deletionMarker, profile, user} = state;
+      assertAccountNotDeleted(deletionMarker);
+      const isInProfile = profile?.phone === phone;
+      if (isInProfile && user.verifiedPhone === phone) {
+        return;
+      }
+      writeUserChanges(context, transaction, state, {
+        verifiedPhone: phone,
+        phoneVerification: {
+          verifiedAt: context.getNow(),
+          previousPhone: profile?.phone ?? null,
+          settingsHash: isInProfile ? hashSettings(profile) : null,
+        },
+      });
+    },
+  );
 }
 
 /** Returns the changes to `users/{uid}` that `profile` calls for. */
@@ -105,22 +107,21 @@ export async function applyProfileWrite(
   context: ServerContext,
   userId: string,
 ): Promise<void> {
-  await context.firestore.runTransaction(async transaction => {
-    const state = await readAccountState(
-      context.firestore,
-      transaction,
-      userId,
-    );
-    const {deletionMarker, profile, user} = state;
-    if (deletionMarker.exists || profile === null) {
-      return;
-    }
-    const changes = await reconcileVerification(
-      context,
-      transaction,
-      user,
-      profile,
-    );
-    writeUserChanges(context, transaction, state, changes);
-  });
+  await runAccountTransaction(
+    context.firestore,
+    userId,
+    async (transaction, state) => {
+      const {deletionMarker, profile, user} = state;
+      if (deletionMarker.exists || profile === null) {
+        return;
+      }
+      const changes = await reconcileVerification(
+        context,
+        transaction,
+        user,
+        profile,
+      );
+      writeUserChanges(context, transaction, state, changes);
+    },
+  );
 }
