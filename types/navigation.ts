@@ -1,7 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {LocalDate} from '../lib/Domain/dates';
 import type {WeddingCategory} from '../lib/Domain/weddingItem';
+import type {EditingSource} from '../lib/Services/campaignEditing';
 
 export type TabParamList = {
   Home: undefined;
@@ -11,12 +11,6 @@ export type TabParamList = {
   Wedding: undefined;
 };
 
-export type CampaignFormParams =
-  | {mode: 'create'; date?: LocalDate}
-  | {mode: 'edit' | 'duplicate'; campaignId: string}
-  /** `campaignId` names the existing campaign that the draft updates. */
-  | {mode: 'draft'; draftId: string; campaignId: string | null};
-
 export type StackParamList = {
   SignIn: undefined;
   PasswordReset: {email: string};
@@ -25,7 +19,7 @@ export type StackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CampaignDetail: {campaignId: string};
-  CampaignForm: CampaignFormParams;
+  CampaignForm: EditingSource;
   NoticeImport: undefined;
   WeddingItemForm: {itemId: string} | {category: WeddingCategory};
   Export: undefined;

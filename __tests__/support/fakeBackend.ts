@@ -1,3 +1,6 @@
+import {analyseNotice} from '../../functions/src/notices/analyseNotice';
+import {ruleExtractor} from '../../functions/src/notices/rules/ruleExtractor';
+import {getZonedDate} from '../../lib/Domain/dates';
 import {ServerError} from '../../lib/Domain/serverError';
 import {generateId} from './builders';
 import {createMemorySyncServer} from './memorySyncServer';
@@ -33,5 +36,13 @@ export function createFakeBackend(clock) {
     return {customToken: account.id};
   }
 
-  return {syncServer, addAccount, findAccount, verifyPhoneCode};
+  function analyseText({text, timezone}) {
+    return analyseNotice(
+      ruleExtractor,
+      text,
+      getZonedDate(clock.getNow(), timezone),
+    );
+  }
+
+  return {syncServer, addAccount, analyseText, findAccount, verifyPhoneCode};
 }

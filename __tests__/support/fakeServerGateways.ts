@@ -48,7 +48,7 @@ export function createFakeServerGateways(backend, isOnline) {
 
   const {syncServer} = backend;
   const api = {
-    analyseText: requireNetwork(() => ({drafts: []})),
+    analyseText: requireNetwork(backend.analyseText),
     syncPull: requireNetwork(request =>
       syncServer.syncPull(getUserId(), request),
     ),

@@ -2,17 +2,15 @@ import {faWonSign} from '@fortawesome/free-solid-svg-icons/faWonSign';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {isPaymentLate} from '../../lib/Domain/payments';
 import type {PaymentEntry} from '../../lib/Domain/payments';
 import {describeExpectedDate, joinLabels} from '../../lib/Helpers/labels';
 import {useToday} from '../../lib/Hooks/useAppServices';
 import {useLocalizer} from '../../lib/Hooks/useLocalizer';
-import {useSettlePayment} from '../../lib/Hooks/useSettlePayment';
 import {AppText} from '../Common/AppText';
 import {Badge} from '../Common/Badge';
 import {ListRow} from '../Common/ListRow';
-import {Checkbox} from '../Form/Checkbox';
+import {SettleCheckbox} from './SettleCheckbox';
 
 /** Opens the campaign; its checkbox settles the payment in one tap. */
 export const UnsettledPaymentRow = memo(function MemoizedUnsettledPaymentRow({
@@ -23,7 +21,6 @@ export const UnsettledPaymentRow = memo(function MemoizedUnsettledPaymentRow({
   const localizer = useLocalizer();
   const {t, formatAmount} = localizer;
   const today = useToday();
-  const settlePayment = useSettlePayment();
   const isLate = isPaymentLate(payment, today);
   return (
     <ListRow
@@ -44,23 +41,10 @@ export const UnsettledPaymentRow = memo(function MemoizedUnsettledPaymentRow({
           )}
         </>
       }
-      action={
-        <View style={styles.checkbox}>
-          <Checkbox
-            isLabelHidden
-            label={t('campaign.markSettledFor', {title: campaign.title})}
-            isChecked={false}
-            onChange={() => settlePayment(payment, today)}
-          />
-        </View>
-      }
+      action={<SettleCheckbox payment={payment} title={campaign.title} />}
       onPress={() =>
         navigation.navigate('CampaignDetail', {campaignId: campaign.id})
       }
     />
   );
-});
-
-const styles = StyleSheet.create({
-  checkbox: {marginRight: -16},
 });

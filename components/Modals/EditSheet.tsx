@@ -4,9 +4,11 @@ import {FormProvider} from 'react-hook-form';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {useLocalizer} from '../../lib/Hooks/useLocalizer';
 import {useSave} from '../../lib/Hooks/useSave';
+import {getDiscardConfirmation} from '../../lib/Hooks/useUnsavedChangesGuard';
 import {Banner} from '../Common/Banner';
 import {Button} from '../Common/Button';
 import {ScrollBody} from '../Common/ScrollBody';
+import {ConfirmDialog} from './ConfirmDialog';
 import {Sheet} from './Sheet';
 
 interface EditSheetProps<Input extends FieldValues, Output> {
@@ -28,6 +30,8 @@ export function EditSheet<Input extends FieldValues, Output>({
   const {t} = useLocalizer();
   const save = useSave();
   const [hasFailed, setHasFailed] = useState(false);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const {isDirty, isSubmitting} = form.formState;
 
   const submitForm = form.handleSubmit(async values => {
     if (await save(writeValues(values))) {
@@ -38,7 +42,9 @@ export function EditSheet<Input extends FieldValues, Output>({
   });
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}>
       <FormProvider {...form}>
         <ScrollBody gap={12}>
           {children}
@@ -47,11 +53,19 @@ export function EditSheet<Input extends FieldValues, Output>({
           )}
           <Button
             label={t('common.save')}
-            isLoading={form.formState.isSubmitting}
+            isLoading={isSubmitting}
             onPress={submitForm}
           />
         </ScrollBody>
       </FormProvider>
+      {isConfirmingClose && (
+        <ConfirmDialog
+          {...getDiscardConfirmation(t)}
+          onAnswer={isConfirmed =>
+            isConfirmed ? onClose() : setIsConfirmingClose(false)
+          }
+        />
+      )}
     </Sheet>
   );
 }

@@ -56,3 +56,11 @@ export function hasDeadlineBeforeVisit(campaign: Campaign): boolean {
     ...campaign.reviewTargets.map(target => target.deadline),
   ].some(deadline => isBeforeVisit(deadline, getVisitDate(campaign)));
 }
+
+export function hasNoDeadline(campaign: Campaign): boolean {
+  return (
+    campaign.reviewDeadline === null &&
+    campaign.publishAt === null &&
+    campaign.reviewTargets.every(target => target.deadline === null)
+  );
+}

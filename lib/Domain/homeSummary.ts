@@ -2,6 +2,7 @@ import {buildAgenda} from './agenda';
 import type {AgendaSource} from './agenda';
 import type {AgendaItem} from './agendaItems';
 import type {Campaign} from './campaign';
+import {hasNoDeadline} from './campaignDates';
 import {compareDates, MAX_DATE, shiftDate} from './dates';
 import type {LocalDate} from './dates';
 import {isPaymentLate, listUnsettledPayments} from './payments';
@@ -22,14 +23,6 @@ export interface HomeSummary {
 }
 
 const UPCOMING_DAY_COUNT = 7;
-
-function hasNoDeadline(campaign: Campaign): boolean {
-  return (
-    campaign.reviewDeadline === null &&
-    campaign.publishAt === null &&
-    campaign.reviewTargets.every(target => target.deadline === null)
-  );
-}
 
 export function buildHomeSummary(
   source: AgendaSource,

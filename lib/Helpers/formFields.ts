@@ -49,10 +49,7 @@ function parseAmount(t: Translator, text: string): ParseResult<number> {
     : {errorMessage: t('common.fieldError.amountTooLarge')};
 }
 
-export function parseUrlField(
-  t: Translator,
-  text: string,
-): ParseResult<string> {
+function parseUrlField(t: Translator, text: string): ParseResult<string> {
   const url = parseWebUrl(text);
   return url === null
     ? {errorMessage: t('common.fieldError.invalidUrl')}
@@ -101,6 +98,10 @@ export function defineOptionalAmount(
   t: Translator,
 ): TextFieldSchema<number | null> {
   return defineOptionalField(text => parseAmount(t, text));
+}
+
+export function defineRequiredUrl(t: Translator): TextFieldSchema<string> {
+  return defineRequiredField(t, text => parseUrlField(t, text));
 }
 
 export function defineOptionalUrl(

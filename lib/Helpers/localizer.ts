@@ -18,7 +18,7 @@ import type {
 import type {Language} from '../Domain/profile';
 
 /** `short`: 5월 12일. `weekday`: 5월 12일 (수). `heading`: 5월 12일 수요일. */
-export type DateStyle = 'short' | 'weekday' | 'heading';
+export type DateStyle = 'short' | 'weekday' | 'heading' | 'withYear';
 
 export interface Localizer {
   language: Language;
@@ -67,9 +67,11 @@ export function createLocalizer(
 
   function formatDate(date: LocalDate, style: DateStyle = 'short'): string {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    const pattern = isCurrentYear
-      ? formats[style]
-      : formats.addYear(formats[style]);
+    const dayPattern = formats[style === 'withYear' ? 'short' : style];
+    const pattern =
+      isCurrentYear && style !== 'withYear'
+        ? dayPattern
+        : formats.addYear(dayPattern);
     return format(toSystemDate(date), pattern, options);
   }
 

@@ -1,3 +1,64 @@
 import type * as ko from '../ko';
 
-export const campaignDetail: typeof ko.campaignDetail = {};
+export const campaignDetail: typeof ko.campaignDetail = {
+  title: 'Campaign',
+  stage: {
+    selected: 'Won',
+    scheduled: 'Book',
+    visited: 'Visit',
+    received: 'Receive',
+    drafting: 'Write',
+    posted: 'Post',
+    settled: 'Paid',
+  },
+  step: {
+    bookVisit: 'Set the visit date',
+    markVisited: 'Mark as visited',
+    markReceived: 'Mark as received',
+    startDrafting: 'Start drafting',
+    addReviewUrl: 'Add review link',
+    markPosted: 'Mark as posted',
+    settlePayments: 'Mark all as settled',
+    resume: 'Resume campaign',
+  },
+  section: {
+    reviews: 'Reviews {{postedCount}} / {{targetCount}}',
+    schedule: 'Schedule',
+    payments: 'Settlement',
+    contact: 'Contact',
+    source: 'Original notice',
+  },
+  addUrl: 'Add link',
+  dueOn: 'Due {{date}}',
+  noDeadline: 'No deadline yet',
+  postedOn: 'Posted {{date}}',
+  openReview: 'Open the {{platform}} review',
+  urlTitle: '{{platform}} review',
+  urlLabel: 'Link to your post',
+  urlRemovalHint: 'Clear the link and save to mark it as not posted.',
+  draftSubmitted: 'Draft submitted',
+  copyKeywords: 'Copy keywords',
+  copyAddress: 'Tap to copy the address',
+  call: 'Tap to call',
+  openNotice: 'Open the notice',
+  copied: 'Copied',
+  openFailed: 'No app on this phone can open it.',
+  revertStep: 'Previous step',
+  duplicate: 'Duplicate',
+  cancel: 'Cancel campaign',
+  cancelled: 'Campaign cancelled',
+  deletion: {
+    title: 'Delete this campaign?',
+    message:
+      'For {{dayCount}} days you can restore it from Recently deleted in Settings.',
+    done: 'Campaign deleted',
+  },
+  deleted: {
+    title: 'This campaign was deleted',
+    message: 'A deleted campaign can be restored for {{dayCount}} days.',
+  },
+  notRestored: {
+    title: "This campaign isn't on this phone yet",
+    message: 'It will appear here when syncing finishes.',
+  },
+};

@@ -52,4 +52,5 @@ export const common: typeof ko.common = {
     formatUnsupported:
       'Your schedules were saved by a newer version. Please update the app.',
   },
+  clear: 'Clear',
 };

@@ -1,1 +1,39 @@
-export const campaignForm = {};
+export const campaignForm = {
+  title: {
+    create: '새 일정',
+    edit: '일정 수정',
+    duplicate: '일정 복제',
+    draft: '확인하고 등록',
+  },
+  more: '더 보기',
+  saved: '일정을 저장했어요',
+  view: '보기',
+  remove: '{{title}} 빼기',
+  offsetHint: '방문일이나 수령일이 바뀌면 마감도 따라 바뀌어요.',
+  otherName: 'SNS 이름',
+  ownDeadline: '{{platform}} 마감',
+  ownDeadlineHint: '비워 두면 리뷰 마감과 같아요.',
+  addPayment: '원고료 · 환급 등 받을 돈 추가',
+  paymentType: '받을 돈 종류',
+  amount: '금액',
+  withholding: '3.3% 원천징수 후 입금',
+  benefitHint: '식사권이나 제품의 가격. 수입과 따로 집계해요.',
+  expenseHint: '추가 결제나 교통비처럼 돌려받지 못하는 돈',
+  keywordsHint: '쉼표나 #으로 구분해요.',
+  missionsHint: '한 줄에 하나씩 쓰면 체크리스트가 돼요.',
+  placeholder: {
+    title: '가게나 제품 이름',
+    offset: '예: 7',
+    otherName: '예: 유튜브, 스레드',
+    missions: '사진 15장 이상\n지도 첨부',
+  },
+  error: {
+    summary: '확인이 필요해요: {{labels}}',
+    deadlineBeforeVisit: '리뷰 마감은 방문일보다 빠를 수 없어요.',
+    reversedWindow: '종료일은 시작일보다 빠를 수 없어요.',
+    futureReceipt: '수령일은 제품을 받은 뒤에 입력해 주세요.',
+    invalidOffset: '0부터 {{maxDays}}까지의 숫자로 입력해 주세요.',
+    listTooLong:
+      '{{maxCount}}개까지, 하나에 {{maxLength}}자까지 입력할 수 있어요.',
+  },
+};

@@ -50,4 +50,5 @@ export const common = {
     formatUnsupported:
       '더 새로운 버전에서 저장한 일정이에요. 앱을 업데이트해 주세요.',
   },
+  clear: '지우기',
 };

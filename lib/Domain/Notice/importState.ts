@@ -1,7 +1,7 @@
 import type {Timestamp} from '../dates';
 import {parseWebUrl} from '../Input/webUrl';
 import {MAX_NOTICE_LENGTH} from '../limits';
-import type {NoticeDraft} from './noticeDraft';
+import type {DraftValues, NoticeDraft} from './noticeDraft';
 
 export type NoticeOrigin = 'ai' | 'share';
 
@@ -28,7 +28,6 @@ export interface Notice {
 
 /** A pending draft. An accepted or discarded one is removed. */
 export interface AiDraft {
-  /** Becomes the campaign's id, so a repeated confirmation creates no duplicate. */
   id: string;
   sourceText: string;
   origin: NoticeOrigin;
@@ -92,6 +91,13 @@ export function addSharedNotice(
   return {...state, notices: [shared, ...waitingNotices]};
 }
 
+export function removeNotice(
+  state: ImportState,
+  noticeId: string,
+): ImportState {
+  return {...state, notices: state.notices.filter(({id}) => id !== noticeId)};
+}
+
 /** Moves the next waiting notice into the text box. */
 export function rotateNotices(state: ImportState): ImportState {
   const notices = [...state.notices.slice(1), ...state.notices.slice(0, 1)];
@@ -122,4 +128,19 @@ export function removeDraft(state: ImportState, draftId: string): ImportState {
       drafts.some(draft => draft.sourceText === notice.text),
   );
   return {notices, drafts};
+}
+
+/** Answers the draft's question about the year with one of its two sets of values. */
+export function chooseDraftValues(
+  state: ImportState,
+  draftId: string,
+  values: DraftValues,
+): ImportState {
+  const proposedJson = {...values, previousYearValues: null};
+  return {
+    ...state,
+    drafts: state.drafts.map(draft =>
+      draft.id === draftId ? {...draft, proposedJson} : draft,
+    ),
+  };
 }

@@ -22,6 +22,7 @@ export type Edit<Item> = (current: Item) => Item;
 export interface RecordEditor {
   /** Resolves with the new campaign's id. */
   createCampaign(edit: Edit<Campaign>): Promise<string>;
+  addCampaign(campaign: Campaign): Promise<void>;
   updateCampaign(campaignId: string, edit: Edit<Campaign>): Promise<void>;
   createWeddingItem(edit: Edit<WeddingItem>): Promise<void>;
   updateWeddingItem(itemId: string, edit: Edit<WeddingItem>): Promise<void>;
@@ -29,7 +30,7 @@ export interface RecordEditor {
   updateProfile(edit: Edit<Profile>): Promise<void>;
 }
 
-function requireRecord<Item>(
+export function requireRecord<Item>(
   recordsById: ReadonlyMap<string, Item>,
   id: string,
 ): Item {
@@ -96,6 +97,13 @@ export function createRecordEditor(
       const identity = {id: generateId(), userId, createdAt: clock.getNow()};
       await saveCampaign(() => createBlankCampaign(identity), edit);
       return identity.id;
+    },
+    addCampaign(campaign) {
+      const identity = {id: campaign.id, userId, createdAt: campaign.createdAt};
+      return saveCampaign(
+        () => createBlankCampaign(identity),
+        () => campaign,
+      );
     },
     updateCampaign: (campaignId, edit) =>
       saveCampaign(state => requireRecord(state.campaigns, campaignId), edit),
