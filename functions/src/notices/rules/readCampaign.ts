@@ -50,15 +50,20 @@ function acceptsBareVisit(
   );
 }
 
-/** A supplied article has no visit, so its only unexplained date is the day of publication. */
+/** A supplied article has no visit, so its last unexplained date is the day of publication. */
 function reassignArticleDates(dates: AssignedDate[]): AssignedDate[] {
   const hasPostingDate = dates.some(
     ({role, isLabelled}) =>
       isLabelled && (role === 'publish' || role === 'deadline'),
   );
-  const role = hasPostingDate ? 'unrelated' : 'publish';
+  const unexplainedDates = dates.filter(
+    date => date.role === 'visit' && !date.isLabelled,
+  );
+  const publishDate = hasPostingDate ? null : unexplainedDates.at(-1);
   return dates.map(date =>
-    date.role === 'visit' && !date.isLabelled ? {...date, role} : date,
+    date.role === 'visit' && !date.isLabelled
+      ? {...date, role: date === publishDate ? 'publish' : 'unrelated'}
+      : date,
   );
 }
 

@@ -5,11 +5,7 @@ import {findLabels, quoteWithLabel} from '../mentions/findLabels';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {findTerms} from '../textSpans';
 import {CAMPAIGN_TYPE_PATTERN} from '../vocabulary/campaigns';
-import {
-  DATE_LABELS,
-  LIMIT_AFTER_PATTERN,
-  REASON_AFTER_PATTERN,
-} from '../vocabulary/dates';
+import {DATE_LABELS, LIMIT_AFTER_PATTERN} from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
 import {getLabelledRole, isCasualDay, isLimit} from './getLabelledRole';
 import type {DateRole, LabelledDate} from './getLabelledRole';
@@ -43,13 +39,12 @@ function inferRole(date: LabelledDate, topic: DateRole | null): DateRole {
   if (parts.time) {
     return 'visit';
   }
-  if (isCasualDay(parts) || REASON_AFTER_PATTERN.test(date.after)) {
+  if (isCasualDay(parts) && !('weekday' in parts)) {
     return 'unrelated';
   }
   const followsContent =
-    date.label?.value === 'content' &&
-    date.label.side === 'before' &&
-    !CAMPAIGN_TYPE_PATTERN.test(date.clauseBefore);
+    findTerms(date.before, DATE_LABELS).at(-1)?.value === 'content' &&
+    !CAMPAIGN_TYPE_PATTERN.test(date.before);
   return followsContent || /^ ?(?:자정|midnight)/.test(date.after)
     ? 'deadline'
     : 'visit';

@@ -75,12 +75,13 @@ function isExcluded(date: LabelledDate): boolean {
 function isPublishDay(date: LabelledDate): boolean {
   const {label, before, after, value} = date;
   const isOnDay =
-    (label?.isAdjacent && / on $/.test(before)) ||
-    (ON_DAY_AFTER_PATTERN.test(after) && !isCasualDay(value.parts));
+    label?.isAdjacent &&
+    !isCasualDay(value.parts) &&
+    (/ on $/.test(before) || ON_DAY_AFTER_PATTERN.test(after));
   return (
     label?.value === 'publish' ||
     DATE_LABELS.publish.test(getClause(date)) ||
-    (isOnDay && !value.parts.time)
+    Boolean(isOnDay && !value.parts.time)
   );
 }
 
@@ -101,7 +102,7 @@ function getPostingRole(date: LabelledDate): DateRole | null {
   const isBareDay =
     !value.parts.time &&
     !isCasualDay(value.parts) &&
-    !/체험단/.test(clauseAfter);
+    !/체험단|^ ?\S+(?:에|에서|의) /.test(clauseAfter);
   return label?.isAdjacent && (label.side !== 'after' || isBareDay)
     ? 'deadline'
     : null;

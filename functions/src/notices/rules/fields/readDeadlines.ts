@@ -2,7 +2,8 @@ import type {StatedDeadline} from '../../noticeExtractor';
 import {isCalendarDay} from '../mentions/findDays';
 import {joinProse} from '../mentions/findMentions';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
-import {TRADE_TERM_PATTERN} from '../vocabulary/campaigns';
+import {CAMPAIGN_TYPE_PATTERN, REVIEW_PATTERN} from '../vocabulary/campaigns';
+import {DATE_LABELS} from '../vocabulary/dates';
 import {filterDates, toStatedDate} from './assignDateRoles';
 import type {AssignedDate} from './assignDateRoles';
 import {readOffsetDeadline} from './readOffsets';
@@ -41,13 +42,31 @@ function getDateConfidence({isLabelled, label, value}: AssignedDate): number {
   return label?.isAdjacent ? CONFIDENCE.adjacentLabel : CONFIDENCE.distantLabel;
 }
 
+function asksForPost(sentences: ParsedSentence[]): boolean {
+  const prose = joinProse(sentences);
+  const hasDatedContent = sentences.some(
+    sentence =>
+      sentence.dates.length > 0 && DATE_LABELS.content.test(sentence.prose),
+  );
+  return (
+    hasDatedContent ||
+    CAMPAIGN_TYPE_PATTERN.test(prose) ||
+    (readPlatformNames(sentences).length > 0 && REVIEW_PATTERN.test(prose))
+  );
+}
+
 function listCandidates(
   sentences: ParsedSentence[],
   dates: AssignedDate[],
 ): Candidate[] {
-  const dateCandidates = filterDates(dates, 'deadline').map(date => ({
+  const dateCandidates = filterDates(dates, 'deadline').map((date, index) => ({
     deadline: {date: toStatedDate(date), offset: null},
-    mention: date,
+    // In a chat, each new deadline answers the one before it.
+    mention: {
+      ...date,
+      isRevision:
+        date.isRevision || (index > 0 && date.sentence.speaker !== null),
+    },
     confidence: getDateConfidence(date),
   }));
   const offsetCandidates = sentences
@@ -61,8 +80,7 @@ function listCandidates(
   const acceptsUnlabelled =
     candidates.every(({confidence}) => confidence === CONFIDENCE.unlabelled) &&
     filterDates(dates, 'publish').length === 0 &&
-    (readPlatformNames(sentences).length > 0 ||
-      TRADE_TERM_PATTERN.test(joinProse(sentences)));
+    asksForPost(sentences);
   return candidates
     .filter(
       ({confidence, mention}) =>
@@ -76,14 +94,13 @@ function listCandidates(
 }
 
 function findOwnPlatformNames({
+  before,
   clauseBefore,
   clauseAfter,
   hasNextInClause,
 }: Mention<unknown>): string[] {
-  const namesBefore = findPlatformNames(clauseBefore);
-  return namesBefore.length > 0 || hasNextInClause
-    ? namesBefore
-    : findPlatformNames(clauseAfter);
+  const contexts = [clauseBefore, hasNextInClause ? '' : clauseAfter, before];
+  return contexts.map(findPlatformNames).find(names => names.length > 0) ?? [];
 }
 
 export function readDeadlines(

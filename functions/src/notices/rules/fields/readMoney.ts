@@ -13,6 +13,7 @@ import {joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {
   AMOUNT_LABELS,
+  EXPENSE_NAME_PATTERN,
   GOODS_SUFFIX_PATTERN,
   NET_AMOUNT_PATTERN,
   NO_WITHHOLDING_PATTERN,
@@ -75,10 +76,20 @@ function getAmountRole(
   if (previousType && (amount.isRevision || standsAlone(amount))) {
     return previousType;
   }
+  if (
+    previousType &&
+    EXPENSE_NAME_PATTERN.test(clauseBefore) &&
+    /^(?:$|[.,)]| ?(?:별도 )?(?:지급|지원))/.test(clauseAfter)
+  ) {
+    return 'other';
+  }
   const isPaid =
     PAYING_VERB_PATTERN.test(clauseAfter) ||
     (kind !== 'experience' && standsAlone(amount));
-  return isPaid ? mainFeeType : 'unrelated';
+  if (!isPaid) {
+    return 'unrelated';
+  }
+  return EXPENSE_NAME_PATTERN.test(clauseBefore) ? 'other' : mainFeeType;
 }
 
 /** Includes the name of the goods: "촬영권 45만원 상당". */

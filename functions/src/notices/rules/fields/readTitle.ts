@@ -1,7 +1,7 @@
 import type {ParsedSentence} from '../mentions/findMentions';
 import {hasHangul, mergeAdjacentTokens} from '../textSpans';
 import type {Token} from '../textSpans';
-import {OWN_SPEAKER_PATTERN} from '../vocabulary/layout';
+import {NON_BUSINESS_SPEAKER_PATTERN} from '../vocabulary/layout';
 import {
   BUSINESS_TYPE_PATTERN,
   CATEGORY_ONLY_PATTERN,
@@ -103,7 +103,7 @@ function listSpeakerCandidates(sentences: ParsedSentence[]): TitleCandidate[] {
     sentences.flatMap(sentence => sentence.speaker ?? []),
   );
   return [...speakers]
-    .filter(speaker => !OWN_SPEAKER_PATTERN.test(speaker))
+    .filter(speaker => !NON_BUSINESS_SPEAKER_PATTERN.test(speaker))
     .flatMap(findNames)
     .map(({value}) => ({name: value, score: SCORES.speaker}));
 }

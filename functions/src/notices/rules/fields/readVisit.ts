@@ -4,6 +4,7 @@ import {isCalendarDay} from '../mentions/findDays';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
 import {findTimes} from '../mentions/findTimes';
 import {
+  ASIDE_AFTER_PATTERN,
   NEUTRAL_DATE_LABEL_PATTERN,
   NON_VISIT_TIME_PATTERN,
 } from '../vocabulary/dates';
@@ -52,7 +53,10 @@ export function selectVisit(
 ): AssignedDate | null {
   const hasWindow = filterDates(dates, 'window').length > 0;
   const candidates = filterDates(dates, 'visit').filter(
-    date => scoreVisit(date) >= minScore && !isOpeningHours(date, hasWindow),
+    date =>
+      scoreVisit(date) >= minScore &&
+      !ASIDE_AFTER_PATTERN.test(date.after) &&
+      !isOpeningHours(date, hasWindow),
   );
   const lastChatProposal = candidates.findLast(
     date =>

@@ -55,3 +55,7 @@ export const NET_AMOUNT_PATTERN =
 /** Text right after an amount that is the value of goods, whatever precedes it. */
 export const GOODS_SUFFIX_PATTERN =
   /^ ?(?:상당|어치|짜리|[가-힣]{0,4}권|value|retail|voucher|gift card)/i;
+
+/** Text before an expense that has no entry in `AMOUNT_LABELS`: "대여비", "통행료". */
+export const EXPENSE_NAME_PATTERN =
+  /[가-힣](?:비|료|값)(?:[은는도로] | ?: ?| )$/;

@@ -6,7 +6,7 @@ export const SITE_NAME_PATTERN =
 export const ARTICLE_PATTERN = joinPatterns(
   /기자단|보도 ?자료|원고 ?(?:배포|배정|게재|발행|제공)|(?:완성된|첨부한|준비된|이번|드린|드리는) 원고(?![료비])|원고[는를가도랑와]? ?(?:사진 )?(?:다 |모두 |저희가 )?(?:있|드[리릴려립]|보내|전달|준비|나와)/,
   /(?:글|사진|이미지|문구)[과와랑] (?:글|사진|이미지|문구|원고)[은는을를] (?:저희|모두|다 |드|제공|보내|전달)|복붙|그대로 (?:올[리려]|게[재시]|발행|붙여)/,
-  /\b(?:paste|text and (?:images|photos)|we've written|copy(?:'s| is) (?:done|ready|attached)|press release|advertorial|guest post|pre-?written|ready-made|placement|article|(?:finished|supplied|attached) (?:copy|post|text))\b/,
+  /\b(?:paste|text and (?:images|photos)|we've written|copy(?:'s| is) (?:done|ready|attached)|press release|advertorial|guest post|pre-?written|ready-made|placement|(?<!blog )article|(?:finished|supplied|attached) (?:copy|post|text))\b/,
 );
 
 export const EXPERIENCE_PATTERN = joinPatterns(
@@ -16,7 +16,7 @@ export const EXPERIENCE_PATTERN = joinPatterns(
 
 export const SPONSORSHIP_PATTERN = joinPatterns(
   /협찬|협업|광고비|초[대청]|대접|모시고 싶|모십니다|선물로 보내|시딩|콜라보/,
-  /\b(?:sponsor\w*|collab\w*|partnership|gift(?:ed|ing)?|pr (?:box|package)|brand deals?|invit\w+|complimentary|comped|on the house|on us|host you|our guest|a free|we'd (?:love|like))\b/,
+  /\b(?:sponsor\w*|collab\w*|partnership|gift(?:ed|ing)?|pr (?:box|package)|brand deals?|invit\w+|complimentary|comped|on the house|on us|host you|our guest|a free|free from|our treat|hosting you|we'd (?:love|like))\b/,
 );
 
 export const CAMPAIGN_TYPE_PATTERN = joinPatterns(
@@ -37,7 +37,7 @@ export const SELECTION_PATTERN = joinPatterns(
 );
 
 export const VISIT_OFFER_PATTERN = joinPatterns(
-  /(?:방문|숙박|촬영|시술|식사) ?협찬|초[대청]|모시|모셔|대접|방문|오셔|오시|다녀가/,
+  /(?:방문|숙박|촬영|시술|식사) ?협찬|초[대청]|모시|모셔|대접|방문|다녀가/,
   /\b(?:invit\w+|host you|our guest|stay|visit\w*|come)\b/,
 );
 
@@ -47,7 +47,7 @@ export const DELIVERY_PATTERN = joinPatterns(
 );
 
 export const REJECTION_PATTERN = joinPatterns(
-  /선정되지 (?:않으셨|않았|못[했하]셨?)(?!을|다면)|다른 분[께에이]|미선정(?:되|입니| 안내)|탈락(?!자| 시)|떨어[졌짐]|(?:모시지|함께하지|선정해 드리지) 못|다음 기회에|진행이 어렵(?:습|게)/,
+  /선정되지 (?:않으셨|않았|못[했하]셨?)(?!을|다면)|미선정(?:되|입니| 안내)|탈락(?!자| 시)|떨어[졌짐]|(?:모시지|함께하지|선정해 드리지) 못|다음 기회에|진행이 어렵(?:습|게)/,
   /(?:체험단|캠페인|협찬|선정|진행)[이가은는]? ?(?:취소|중단|무산)(?:되었|됐|됨)/,
   /\b(?:not (?:been )?(?:selected|chosen)|(?:weren't|wasn't) (?:selected|chosen)|went with other|(?:has been|was) cancell?ed|won't be (?:moving|going) (?:forward|ahead))/,
 );
@@ -67,14 +67,14 @@ export const SHARED_SENTENCE_PATTERN =
 
 /** An introduction that announces several campaigns. */
 export const CAMPAIGN_COUNT_PATTERN =
-  /(?:[두세네]|다섯|[2-9]) ?(?:건|곳|군데)|\b(?:two|three|four) (?:\w+ )?(?:campaigns|deals|bookings|jobs)/i;
+  /(?:[두세네]|다섯|[2-9]) ?(?:건|곳|군데|개(?:예요|요|입니다))|\b(?:two|three|four) (?:\w+ )?(?:campaigns|deals|bookings|jobs)/i;
 
 export const REVIEW_PATTERN =
   /리뷰|후기|포스팅|원고|업로드|발행|\b(?:review|post|article|video)\b/i;
 
 /** Marks a message about an application or a finished campaign, when it also has no posting date. */
 export const NO_WORK_PATTERN = joinPatterns(
-  /아쉽|아쉬[운워]|안타깝|신청[이을]? ?(?:접수|완료)|신청(?:할|하세요|해 ?보|하는지)|선정되시면|모집 ?(?:중|합니다|해요)|(?:지급|정산|입금|출금|등록|검수|승인)[이가]? ?완료/,
+  /아쉽|아쉬[운워]|안타깝|기회가 돌아|신청[이을]? ?(?:접수|완료)|신청(?:할|하세요|해 ?보|하는지)|선정되시면|모집 ?(?:중|합니다|해요)|(?:지급|정산|입금|출금|등록|검수|승인)[이가]? ?완료/,
   /\b(?:unfortunately|regret|application (?:was |has been )?received|(?:has been|was) (?:paid|approved))\b/,
 );
 

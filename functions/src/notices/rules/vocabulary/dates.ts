@@ -74,10 +74,10 @@ export const DATE_EXCLUSION_PATTERN = joinPatterns(
 );
 
 export const LIMIT_BEFORE_PATTERN =
-  /(?:(?<![가-힣~])~|~(?! )|늦어도|\b(?:by|before|until|till|through|no later than)\b:?(?: the)?) ?$/i;
+  /(?:(?<![가-힣~])~|~(?! )|늦어도|\b(?:(?<!(?:come|stop|drop|swing|pop) )by|before|until|till|through|no later than)\b:?(?: the)?) ?$/i;
 
 export const LIMIT_AFTER_PATTERN =
-  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|이전|중으로|넘기|at the latest)/;
+  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|이전|중으로|넘기|[이가] 지나면|at the latest)/;
 
 /** Text before a value that is no longer valid. */
 export const SUPERSEDED_BEFORE_PATTERN =
@@ -92,7 +92,7 @@ export const REPLACEMENT_GAP_PATTERN = /^\)?(?:까지)? ?(?:→|에서|to) ?~?$/
 
 export const REVISION_PATTERN = joinPatterns(
   /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|정정|수정|오타|그럼/,
-  /로 ?(?:할[게께]|하겠|하죠|하고 |다시|해 ?[주드둘]|맞춰|확정)/,
+  /로 ?(?:할[게께]|하[겠죠]|하$|다시|해 ?[주드둘]|맞[춰추]|확정|부탁)/,
   /\b(?:mov(?:e|ed|ing)|push\w*|chang\w+|resched\w+|extend\w*|postpon\w+|instead|meant|correction|make (?:it|that)|works|could we do|raised?|bump\w*|is now)\b/,
 );
 
@@ -115,6 +115,6 @@ export const ESTIMATE_PATTERN =
 export const ON_DAY_AFTER_PATTERN =
   /^\)? ?(?:(?:아침|오전|오후|저녁|밤) ?)?(?:에(?![는서])|당일|고정|지정|exactly)/;
 
-/** Text after a date that is given only as a reason: "식이 2월 20일이시니". */
-export const REASON_AFTER_PATTERN =
-  /^(?:이?(?:시니|니까|라서?|시라)|[은는] \S+니까)/;
+/** Text after a date that is a reason or another appointment: "20일은 상견례니까". */
+export const ASIDE_AFTER_PATTERN =
+  /^(?:이?(?:시니|니까|라서?|시라)|(?:[은는]|에는|부터) (?!.*(?:[되돼됩될]|가능|어[때떠]|괜찮|밖에|예약|방문|체험)))/;

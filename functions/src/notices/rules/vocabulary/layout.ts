@@ -8,14 +8,15 @@ export const CHAT_PREFIX_PATTERNS = [
   String.raw`^\[(?<speaker>[^\]]{1,40})\] ?\[${CLOCK}\] ?`,
   String.raw`^\[?(?<date>${FULL_DATE}),? (?:at )?${CLOCK}(?:\]|,| -) (?<speaker>[^:]{1,40}?) ?: `,
   String.raw`^(?:\[${CLOCK}\]|${CLOCK},) (?<speaker>[^:]{1,40}?) ?: `,
-  String.raw`^(?:오전|오후) \d{1,2}:\d\d[ \t](?<speaker>[가-힣A-Za-z]{1,20})[ \t]`,
+  String.raw`^(?:오전|오후) \d{1,2}:\d\d[ \t](?<speaker>[가-힣A-Za-z]{1,20}(?: (?:담당자|매니저|[사실팀원점]장)님?)?)[ \t]`,
 ].map(source => new RegExp(source));
 
 export const CHAT_DAY_HEADER_PATTERN = new RegExp(
   String.raw`^[- ]*(?:[A-Z][a-z]+day, )?${FULL_DATE}(?: \(?.요일\)?| ?\(.\))?[- ]*$`,
 );
 
-export const OWN_SPEAKER_PATTERN = /^(?:나|저|회원님|me|you)$/i;
+export const NON_BUSINESS_SPEAKER_PATTERN =
+  /^(?:나|저|회원님|me|you)$|대행|agency|^.{1,3}(?:[팀실과]장|대리)님?$/i;
 
 export const SUBJECT_PREFIX_PATTERN =
   /^(?:제목|subject) ?: ?(?:(?:re|fwd?|회신|답장|전달) ?: ?)*/i;
@@ -50,7 +51,7 @@ export const RELATED_CAMPAIGNS_PATTERN =
   /^(?:이런 (?:캠페인|체험단)|(?:추천|비슷한|관련|함께 본|인기) (?:캠페인|체험단)$)/;
 
 export const NUMBER_MARKER_PATTERN =
-  /^(?:\(?\d{1,2}\) ?|\[\d{1,2}\] ?|\d{1,2}\.(?: (?!\d{1,2}[.( ])|(?=[가-힣[])))/;
+  /^(?:\(?(?:\d{1,2}|[A-Ja-j])\) ?|\[\d{1,2}\] ?|\d{1,2}\.(?: (?!\d{1,2}[.( ])|(?=[가-힣[])))/;
 
 export const BULLET_MARKER_PATTERN = /^(?:[-*•·■□◆◇○●▸※☐✓→]+|ㄴ(?= )) ?/;
 

@@ -110,7 +110,7 @@ export const NAME_CONTEXTS: NameContext[] = [
   },
   {
     before:
-      /\b(?:from|it's|this is|we're|we are|at|with|for|for the|on the) (?:the )?$/i,
+      /\b(?:from|it's|this is|we're|we are|at|with|for|for the|on the|about|(?:client|brand) is) (?:the )?$/i,
     score: 3,
   },
   {
