@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from '@playwright/test';
 import {inMemoryPersistence} from 'firebase/auth';
+import {httpsCallable} from 'firebase/functions';
 import {createDevCallables} from '../../../dev/devCallables';
 import {
   createEmulatorClient,
@@ -13,9 +14,8 @@ import {buildProfile} from '../../support/builders';
 
 const PHONE_CODE_PATTERN = new RegExp(`\\d{${PHONE_CODE_LENGTH}}`);
 
-const devCallables = createDevCallables(
-  createEmulatorClient(LOOPBACK_HOST, inMemoryPersistence).functions,
-);
+const {functions} = createEmulatorClient(LOOPBACK_HOST, inMemoryPersistence);
+const devCallables = createDevCallables(functions);
 
 export const runDigest = devCallables.devRunDigest;
 export const runPurge = devCallables.devRunPurge;
@@ -39,6 +39,15 @@ export async function resetEmulators(clockOffsetMs) {
     'databases/(default)/documents',
   );
   await devCallables.devSetClock({offsetMs: clockOffsetMs});
+}
+
+/** On a busy machine a function's cold start can exceed the app's 10 s timeout. */
+export async function warmUpPhoneFunctions() {
+  for (const functionName of ['requestPhoneCode', 'verifyPhoneCode']) {
+    await expect(
+      httpsCallable(functions, functionName)({}),
+    ).rejects.toMatchObject({code: 'functions/invalid-argument'});
+  }
 }
 
 /** Returns the messages of `kind` (`'phoneCode'` or `'digest'`), newest first. */

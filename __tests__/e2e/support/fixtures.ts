@@ -2,7 +2,7 @@ import {expect, test as baseTest} from '@playwright/test';
 import {DEVICE_STORAGE_KEY} from '../../../dev/preview/deviceStore';
 import {NOW} from '../../support/builders';
 import {createDevice} from './device';
-import {resetEmulators} from './emulatorServer';
+import {resetEmulators, warmUpPhoneFunctions} from './emulatorServer';
 
 function createStorageState(origin, deviceState) {
   const value = JSON.stringify({state: deviceState});
@@ -18,6 +18,7 @@ export const test = baseTest.extend({
 
   /** Launches the app on a new device. An uncaught error on any device fails the test. */
   openDevice: async ({baseURL, browser, startTime}, provideFixture) => {
+    await warmUpPhoneFunctions();
     const clockOffsetMs = new Date(startTime).getTime() - Date.now();
     await resetEmulators(clockOffsetMs);
     const contexts = [];
