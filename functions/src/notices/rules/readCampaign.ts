@@ -11,6 +11,7 @@ import {
   toStatedDate,
 } from './fields/assignDateRoles';
 import type {AssignedDate} from './fields/assignDateRoles';
+import {isStatedAsDeadline} from './fields/getLabelledRole';
 import {readDeadlines} from './fields/readDeadlines';
 import {readDetails} from './fields/readDetails';
 import {readKind} from './fields/readKind';
@@ -51,7 +52,12 @@ function acceptsBareVisit(
 }
 
 /** A supplied article has no visit, so its last unexplained date is the day of publication. */
-function reassignArticleDates(dates: AssignedDate[]): AssignedDate[] {
+function reassignArticleDates(assignedDates: AssignedDate[]): AssignedDate[] {
+  const dates = assignedDates.map((date): AssignedDate =>
+    date.role === 'deadline' && !isStatedAsDeadline(date)
+      ? {...date, role: 'publish'}
+      : date,
+  );
   const hasPostingDate = dates.some(
     ({role, isLabelled}) =>
       isLabelled && (role === 'publish' || role === 'deadline'),

@@ -141,8 +141,11 @@ function introducesOneCampaign(
     firstSentence.opens !== 'tableRow' &&
     hasIntroducedName(introduction) &&
     !CAMPAIGN_COUNT_PATTERN.test(joinProse(introduction)) &&
-    listed.filter(({section}) => CAMPAIGN_TYPE_PATTERN.test(joinProse(section)))
-      .length < 2
+    listed.filter(
+      ({section}) =>
+        CAMPAIGN_TYPE_PATTERN.test(joinProse(section)) ||
+        hasIntroducedName(section),
+    ).length < 2
   );
 }
 

@@ -12,6 +12,7 @@ import {
   LIMIT_AFTER_PATTERN,
   LIMIT_BEFORE_PATTERN,
   ON_DAY_AFTER_PATTERN,
+  STAY_PATTERN,
   UNANCHORED_WEEK_PATTERN,
 } from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
@@ -72,6 +73,14 @@ function isExcluded(date: LabelledDate): boolean {
   );
 }
 
+export function isStatedAsDeadline(date: LabelledDate): boolean {
+  return (
+    isLimit(date) ||
+    DATE_LABELS.deadline.test(`${date.sentence.heading} ${getClause(date)}`) ||
+    /기간/.test(date.clauseBefore)
+  );
+}
+
 function isPublishDay(date: LabelledDate): boolean {
   const {label, before, after, value} = date;
   const isOnDay =
@@ -86,8 +95,8 @@ function isPublishDay(date: LabelledDate): boolean {
 }
 
 function getPostingRole(date: LabelledDate): DateRole | null {
-  const {label, value, clauseAfter, sentence} = date;
-  if (isLimit(date) || DATE_LABELS.deadline.test(getClause(date))) {
+  const {label, value, clauseAfter} = date;
+  if (isStatedAsDeadline(date)) {
     return 'deadline';
   }
   if (
@@ -97,7 +106,7 @@ function getPostingRole(date: LabelledDate): DateRole | null {
     return 'visit';
   }
   if (isPublishDay(date)) {
-    return DATE_LABELS.deadline.test(sentence.heading) ? 'deadline' : 'publish';
+    return 'publish';
   }
   const isBareDay =
     !value.parts.time &&
@@ -130,11 +139,8 @@ function getVisitRole(date: LabelledDate): DateRole {
     return 'deadline';
   }
 
-  // "2시까지 와주세요" is an appointment, and "5/12~5/13 1박" is a stay.
-  const isAppointment =
-    rangeStart === null
-      ? Boolean(parts.time)
-      : /\d박|(?:\d|one|two)[ -]night/.test(getClause(date));
+  // "2시까지 와주세요" is an appointment.
+  const isAppointment = rangeStart === null && Boolean(parts.time);
   if (
     label !== 'window' &&
     isAppointment &&
@@ -174,9 +180,23 @@ function getReceiptRole(date: LabelledDate): DateRole {
     : 'receipt';
 }
 
+/** True for "7/27~7/28 1박", and false for "7/1~7/31 중 1박". */
+function isStay({value, label, before, clauseAfter}: LabelledDate): boolean {
+  const context = before + clauseAfter;
+  return (
+    value.rangeStart !== null &&
+    label?.value !== 'window' &&
+    STAY_PATTERN.test(context) &&
+    !/중|사이|\b(?:any|between)\b/.test(context)
+  );
+}
+
 export function getLabelledRole(date: LabelledDate): DateRole | null {
   if (isExcluded(date)) {
     return 'unrelated';
+  }
+  if (isStay(date)) {
+    return 'visit';
   }
   switch (date.label?.value) {
     case 'content':

@@ -12,6 +12,7 @@ import type {LabelledMention} from '../mentions/findLabels';
 import {joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {
+  AMOUNT_END_PATTERN,
   AMOUNT_LABELS,
   EXPENSE_NAME_PATTERN,
   GOODS_SUFFIX_PATTERN,
@@ -22,74 +23,89 @@ import {
   WITHHOLDING_PATTERN,
 } from '../vocabulary/amounts';
 import type {AmountLabel} from '../vocabulary/amounts';
+import {findNames} from './findNames';
 
 type LabelledAmount = LabelledMention<number, AmountLabel>;
-type AmountRole = Exclude<AmountLabel, 'payment'>;
+
+interface AssignedFee extends LabelledAmount {
+  type: PaymentType;
+}
 
 const PAYER_CONTEXT_LENGTH = 40;
 
-/** True for an amount that ends a note or is a whole answer: "블로그 18000원", "9만원입니다". */
-function standsAlone({before, after}: LabelledAmount): boolean {
+/** True for an amount that is the price of nothing: "블로그 18000원", "9만원입니다". */
+function standsAlone({clauseBefore, after}: LabelledAmount): boolean {
+  const lastWord = clauseBefore.trimEnd().split(' ').at(-1) ?? '';
   return (
-    /^(?:입니다|이에요|이요)?(?:[.,!]|$)|^ for the (?:post|reel|collab)/.test(
-      after,
-    ) && /(?:^|, |까지 |발행 |블로그 |\d )$/.test(before)
+    AMOUNT_END_PATTERN.test(after) &&
+    !lastWord.endsWith('(') &&
+    findNames(lastWord).length === 0
   );
+}
+
+function isPaidByReader({
+  label,
+  clauseAfter,
+  sentence,
+  end,
+}: LabelledAmount): boolean {
+  const isNamedFee =
+    label?.value === 'articleFee' || label?.value === 'sponsorFee';
+  const context = isNamedFee
+    ? clauseAfter
+    : sentence.text.slice(end, end + PAYER_CONTEXT_LENGTH);
+  return READER_PAYS_PATTERN.test(context.split('(')[0]);
+}
+
+function inferAmountRole(
+  amount: LabelledAmount,
+  kind: CampaignKind,
+  previousFee: AssignedFee | null,
+): AmountLabel {
+  const {clauseBefore, clauseAfter, isRevision, sentence} = amount;
+  const isPaid = PAYING_VERB_PATTERN.test(clauseAfter);
+  const isExpense =
+    EXPENSE_NAME_PATTERN.test(clauseBefore) ||
+    /^ (?:for|towards?) your /.test(clauseAfter);
+  if (isExpense) {
+    const isListedWithFee =
+      previousFee !== null &&
+      (previousFee.sentence === sentence || clauseAfter === '');
+    return isPaid || isListedWithFee ? 'other' : 'unrelated';
+  }
+  if (
+    previousFee &&
+    (isRevision ||
+      (standsAlone(amount) && clauseBefore.length === amount.start))
+  ) {
+    return previousFee.type;
+  }
+  return isPaid ||
+    (kind !== 'experience' && !previousFee && standsAlone(amount))
+    ? 'payment'
+    : 'unrelated';
 }
 
 function getAmountRole(
   amount: LabelledAmount,
   kind: CampaignKind,
-  previousType: PaymentType | null,
-): AmountRole {
-  const {clauseBefore, clauseAfter, sentence} = amount;
-  const label =
-    amount.label?.side === 'heading' && sentence.speaker ? null : amount.label;
-  const mainFeeType =
-    kind === 'articlePublish' || kind === 'experience'
-      ? 'articleFee'
-      : 'sponsorFee';
+  previousFee: AssignedFee | null,
+): AmountLabel {
+  const {label, clauseBefore, clauseAfter, hasNextInClause} = amount;
   if (GOODS_SUFFIX_PATTERN.test(clauseAfter)) {
     return 'benefit';
   }
-  const isNamedFee =
-    label?.value === 'articleFee' || label?.value === 'sponsorFee';
-  const payerContext = isNamedFee
-    ? clauseAfter
-    : sentence.text.slice(amount.end, amount.end + PAYER_CONTEXT_LENGTH);
-  if (
-    READER_PAYS_PATTERN.test(payerContext.split('(')[0]) ||
-    NET_AMOUNT_PATTERN.test(clauseBefore)
-  ) {
+  if (isPaidByReader(amount) || NET_AMOUNT_PATTERN.test(clauseBefore)) {
     return 'unrelated';
   }
   if (
     label?.value === 'benefit' &&
-    !amount.hasNextInClause &&
+    !hasNextInClause &&
     AMOUNT_LABELS.reimbursement.test(clauseAfter)
   ) {
     return 'reimbursement';
   }
-  if (label) {
-    return label.value === 'payment' ? mainFeeType : label.value;
-  }
-  if (previousType && (amount.isRevision || standsAlone(amount))) {
-    return previousType;
-  }
-  if (
-    previousType &&
-    EXPENSE_NAME_PATTERN.test(clauseBefore) &&
-    /^(?:$|[.,)]| ?(?:별도 )?(?:지급|지원))/.test(clauseAfter)
-  ) {
-    return 'other';
-  }
-  const isPaid =
-    PAYING_VERB_PATTERN.test(clauseAfter) ||
-    (kind !== 'experience' && standsAlone(amount));
-  if (!isPaid) {
-    return 'unrelated';
-  }
-  return EXPENSE_NAME_PATTERN.test(clauseBefore) ? 'other' : mainFeeType;
+  return label?.value ?? inferAmountRole(amount, kind, previousFee);
 }
 
 /** Includes the name of the goods: "촬영권 45만원 상당". */
@@ -102,7 +118,7 @@ function toBenefitValue({
   value,
 }: LabelledAmount): StatedAmount {
   const prefixLength =
-    /[가-힣A-Za-z]{2,12} $/.exec(clauseBefore)?.[0].length ?? 0;
+    /(?<![^\s(])[가-힣A-Za-z]{2,12} $/.exec(clauseBefore)?.[0].length ?? 0;
   const suffixLength = GOODS_SUFFIX_PATTERN.exec(clauseAfter)?.[0].length ?? 0;
   return {
     amountKrw: value,
@@ -110,12 +126,12 @@ function toBenefitValue({
   };
 }
 
-/** A later amount of the same type replaces the earlier one, unless both are listed side by side. */
-function getFeeKey(amount: LabelledAmount, type: PaymentType): string {
-  const {label, sentence} = amount;
-  return type === 'other' && label
-    ? sentence.text.slice(label.start, label.end)
-    : type;
+/** A later fee with the same key replaces the earlier one. Each named allowance has its own key. */
+function getFeeKey({type, label, sentence, clauseBefore}: AssignedFee): string {
+  if (type !== 'other') {
+    return type;
+  }
+  return label ? sentence.text.slice(label.start, label.end) : clauseBefore;
 }
 
 export function readMoney(
@@ -123,35 +139,40 @@ export function readMoney(
   kind: CampaignKind,
   expectedAt: StatedDate | null,
 ): Pick<StatedCampaign, 'fees' | 'benefitValue'> {
-  const prose = joinProse(sentences);
-  const hasWithholding =
-    WITHHOLDING_PATTERN.test(prose) && !NO_WITHHOLDING_PATTERN.test(prose);
+  const mainFeeType =
+    kind === 'articlePublish' || kind === 'experience'
+      ? 'articleFee'
+      : 'sponsorFee';
   const amounts = findLabels(
     sentences.flatMap(sentence => sentence.amounts),
     AMOUNT_LABELS,
     ['benefit', 'unrelated'],
   );
-
-  const fees = new Map<string, StatedCampaign['fees'][number]>();
+  const fees: AssignedFee[] = [];
   let benefitValue: StatedAmount | null = null;
-  let previousType: PaymentType | null = null;
   for (const amount of amounts.filter(({value}) => value > 0)) {
-    const role = getAmountRole(amount, kind, previousType);
+    const role = getAmountRole(amount, kind, fees.at(-1) ?? null);
     if (role === 'benefit') {
       benefitValue ??= toBenefitValue(amount);
     } else if (role !== 'unrelated') {
-      previousType = role;
-      if (!amount.isSuperseded) {
-        const quote = quoteWithLabel(amount);
-        fees.set(getFeeKey(amount, role), {
-          type: role,
-          amountKrw: amount.value,
-          hasWithholding,
-          expectedAt,
-          quote,
-        });
-      }
+      fees.push({...amount, type: role === 'payment' ? mainFeeType : role});
     }
   }
-  return {fees: [...fees.values()], benefitValue};
+
+  const prose = joinProse(sentences);
+  const hasWithholding =
+    WITHHOLDING_PATTERN.test(prose) && !NO_WITHHOLDING_PATTERN.test(prose);
+  const currentFees = new Map(
+    fees.filter(fee => !fee.isSuperseded).map(fee => [getFeeKey(fee), fee]),
+  );
+  return {
+    fees: [...currentFees.values()].map(fee => ({
+      type: fee.type,
+      amountKrw: fee.value,
+      hasWithholding,
+      expectedAt,
+      quote: quoteWithLabel(fee),
+    })),
+    benefitValue,
+  };
 }

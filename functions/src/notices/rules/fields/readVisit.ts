@@ -1,6 +1,7 @@
 import type {LocalTime} from '../../../../../lib/Domain/dates';
 import type {StatedDate} from '../../noticeExtractor';
 import {isCalendarDay} from '../mentions/findDays';
+import type {DateParts} from '../mentions/findDays';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
 import {findTimes} from '../mentions/findTimes';
 import {
@@ -86,6 +87,10 @@ function isVisitTime({
   );
 }
 
+function getFirstDay({value}: AssignedDate): DateParts {
+  return value.rangeStart ?? value.parts;
+}
+
 function findVisitTime(
   visit: AssignedDate,
   dates: AssignedDate[],
@@ -107,7 +112,7 @@ function findVisitTime(
     : null;
   return (
     correctedTime?.value ??
-    visit.value.parts.time ??
+    getFirstDay(visit).time ??
     nearbyTime?.value ??
     earlierVisit?.value.parts.time ??
     null
@@ -119,5 +124,8 @@ export function readVisit(
   dates: AssignedDate[],
   sentences: ParsedSentence[],
 ): StatedDate {
-  return {...toStatedDate(visit), time: findVisitTime(visit, dates, sentences)};
+  return {
+    ...toStatedDate(visit, getFirstDay(visit)),
+    time: findVisitTime(visit, dates, sentences),
+  };
 }

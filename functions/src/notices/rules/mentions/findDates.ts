@@ -36,7 +36,7 @@ function mergeDayAndTime(
   const isDayThenTime =
     !left.time && isTimeOnly(right) && TIME_GAP_PATTERN.test(gap);
   const isTimeThenDay =
-    isTimeOnly(left) && !right.time && /^,? (?:on )?$/.test(gap);
+    isTimeOnly(left) && !right.time && /^ (?:on )?$/.test(gap);
   if (isDayThenTime || isTimeThenDay) {
     return {...left, ...right};
   }

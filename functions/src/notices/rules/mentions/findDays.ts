@@ -23,8 +23,14 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
 // A number pair before one of these is a measurement or a ratio: "1.2 L", "3/4 full".
 const UNIT = String.raw`(?![.,/-]?\d|:\d\d| ?(?:%|(?:[ap]m|[kmc]?[glm]|oz|mb|gb|sec|min|hours?|stars?|full|cups?|inch\w*)\b|(?:배|점|장|개|명|인치|리터|컵|초|분|층|평|비율|정도|시간|스푼|키로)(?:[은는이가을를로의씩만]|으로)?(?![가-힣])))`;
 const NUMBER_START = String.raw`(?<![\dA-Za-z]|\d[.,/:])`;
+const MONTH_PREFIX = String.raw`(?:\d[./]|\b(?:${MONTH_NAMES.join('|')})[a-z]{0,6} )`;
 const WEEKDAY_SUFFIX_PATTERN =
   /^\.? ?(?:[([] ?([일월화수목금토])(?:요일)? ?[)\]]|([일월화수목금토])(?=까지|[^가-힣]|$))/;
+// "Oct 8-10" and "10/8-10". With a tilde, chrono reads the two days separately.
+const DAY_RANGE_HYPHEN_PATTERN = new RegExp(
+  String.raw`(?<=${MONTH_PREFIX}\d\d? ?)-(?= ?\d\d?\b(?![/:시]|\.\d| ?[ap]m))`,
+  'gi',
+);
 const SAME_DAY_GAP_PATTERN = /^(?:인|,|\.| the)? ?\(?$/;
 
 function buildCalendarParts(
@@ -102,7 +108,10 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     ([, day]) => ({day: Number(day)}),
   ],
   [
-    /(?<=\d[./]\d\d?(?:\(.\))? ?~ ?)([12]?\d|3[01])일?(?![\d./:시월년-])/,
+    new RegExp(
+      String.raw`(?<=${MONTH_PREFIX}\d\d?(?:\(.\))? ?~ ?)([12]?\d|3[01])일?(?![\d/:시월년-]|\.\d)`,
+      'i',
+    ),
     ([, day]) => ({day: Number(day)}),
   ],
   [
@@ -162,7 +171,7 @@ function readChronoResult(result: ParsedResult): DateParts | null {
   if (!hasMonthName || !start.isCertain('day')) {
     return null;
   }
-  // "Oct 6-31" is one result, and only its end can be a deadline.
+  // "Oct 6 to 31" is one result, and only its end can be a deadline.
   const date = result.end ?? start;
   return {
     year: date.isCertain('year') ? date.get('year') : null,
@@ -212,7 +221,10 @@ function mergeSameDay(
 
 export function findDays(sentenceText: string): Token<DateParts>[] {
   // A platform name may contain a day word: "오늘의집".
-  const text = maskSpans(sentenceText, findTerms(sentenceText, PLATFORM_TERMS));
+  const text = maskSpans(
+    sentenceText,
+    findTerms(sentenceText, PLATFORM_TERMS),
+  ).replace(DAY_RANGE_HYPHEN_PATTERN, '~');
   const tokens = removeOverlaps([
     ...findTokens(text, DAY_RULES),
     ...parseWithChrono(text, readChronoResult),

@@ -3,6 +3,7 @@ import type {Sentence} from '../layout/splitSentences';
 import {findTerms, maskSpans} from '../textSpans';
 import type {Token} from '../textSpans';
 import {
+  AGREEMENT_AFTER_PATTERN,
   REPLACEMENT_GAP_PATTERN,
   REVISION_PATTERN,
   SUPERSEDED_AFTER_PATTERN,
@@ -67,6 +68,7 @@ function addContext<Value>(
     const isRevision =
       followsSuperseded ||
       sentence.isReply ||
+      AGREEMENT_AFTER_PATTERN.test(after) ||
       REVISION_PATTERN.test(`${before} ${clauseAfter}`);
     const isSuperseded =
       SUPERSEDED_BEFORE_PATTERN.test(before) ||

@@ -36,7 +36,7 @@ export type AmountLabel = keyof typeof AMOUNT_LABELS;
 
 /** Text right after an amount that is handed to the reader. */
 export const PAYING_VERB_PATTERN =
-  /^(?:[은는을를도] | )?(?:(?:별도|따로|추가)로? )?(?:드[려리릴립]|지급|입금|정산|송금|챙겨|보내)/;
+  /^(?:[은는을를도] | )?(?:(?:별도|따로|추가|함께|같이|얹어|현금으)로? )?(?:드[려리릴립]|지급|입금|정산|송금|챙겨|보내)/;
 
 /** A clause about money that the reader pays. */
 export const READER_PAYS_PATTERN =
@@ -59,3 +59,7 @@ export const GOODS_SUFFIX_PATTERN =
 /** Text before an expense that has no entry in `AMOUNT_LABELS`: "대여비", "통행료". */
 export const EXPENSE_NAME_PATTERN =
   /[가-힣](?:비|료|값)(?:[은는도로] | ?: ?| )$/;
+
+/** Text after an amount that qualifies no noun. */
+export const AMOUNT_END_PATTERN =
+  /^(?:입니다|이에요|이요)?(?:[.,!]|$| \/ )|^ for the (?:post|reel|collab)/;

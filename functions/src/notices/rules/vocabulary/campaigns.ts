@@ -48,8 +48,8 @@ export const DELIVERY_PATTERN = joinPatterns(
 
 export const REJECTION_PATTERN = joinPatterns(
   /선정되지 (?:않으셨|않았|못[했하]셨?)(?!을|다면)|미선정(?:되|입니| 안내)|탈락(?!자| 시)|떨어[졌짐]|(?:모시지|함께하지|선정해 드리지) 못|다음 기회에|진행이 어렵(?:습|게)/,
-  /(?:체험단|캠페인|협찬|선정|진행)[이가은는]? ?(?:취소|중단|무산)(?:되었|됐|됨)/,
-  /\b(?:not (?:been )?(?:selected|chosen)|(?:weren't|wasn't) (?:selected|chosen)|went with other|(?:has been|was) cancell?ed|won't be (?:moving|going) (?:forward|ahead))/,
+  /(?:체험단|캠페인|협찬|선정|진행)[이가은는]? ?(?:취소|중단|무산|종료)(?:되었|됐|됨)/,
+  /\b(?:not (?:been )?(?:selected|chosen)|(?:weren't|wasn't) (?:selected|chosen)|went with other|(?:has been|was) cancell?ed|review (?:has been|was) approved|won't be (?:moving|going) (?:forward|ahead))/,
 );
 
 export const ADVERTISEMENT_PATTERN =

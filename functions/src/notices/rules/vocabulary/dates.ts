@@ -14,7 +14,7 @@ function includeDeadlineWord(...patterns: RegExp[]): RegExp {
 export const DATE_LABELS = {
   announcement: joinPatterns(
     /발표|선정(?=[일자:\t]| [:후])|(?<=^ ?|리뷰어 )선정(?= )|당첨(?=일|자| ?후)/,
-    /\b(?:announce\w*|selection|results?|winners?)\b/,
+    /\b(?:announce\w*|selection|results?|winners?|best (?:review|post)s?)\b/,
   ),
   unrelated: includeDeadlineWord(
     /신청|모집|접수|응모|회신|답장|답변|(?:참석|진행|가능|참여) ?여부|취소|문의|고객센터|피드백|캡처|인사이트|계약서|서류/,
@@ -50,7 +50,7 @@ export const DATE_LABELS = {
     /방문(?!형|자)|체험(?! ?단)|이용(?!권)|일시|행사|내원|내방|참석|관람|투어|픽업|체크 ?인|입실|투숙|숙박(?!권)/,
     /촬영(?!권)|상담|피팅|가봉|시술|수업|클래스|레슨|강습|시식|시음|식사(?!권)|디너(?!의)|(?<!브)런치/,
     /오[시세셔]|와 ?주|들러|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기로|가야|오십|자리|초[대청]/,
-    /\b(?:visit\w*|invit\w+|host|join us|have you|see you|com(?:e|ing)|going|check-?in|arrival|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
+    /\b(?:visit\w*|invit\w+|host\w*|join us|have you|see you|com(?:e|ing)(?! your way)|went|going|check-?in|arrival|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
   ),
   deadline: joinPatterns(/마감|기한|데드라인/, /\b(?:due|deadline|cut-?off)\b/),
   publish: joinPatterns(
@@ -60,7 +60,7 @@ export const DATE_LABELS = {
   content: joinPatterns(
     ...Object.values(PLATFORM_TERMS),
     /(?<!프)리뷰(?!어)|후기|포스팅|[콘컨]텐츠|게시[물글]|영상|(?<![가-힣])글(?!자|램)|작성|등록|제출|써|쓰[면기]|남겨/,
-    /\b(?:reviews?(?! campaign)|post(?:s|ing)?|write-?up|content|video|vlog|story|article|submi\w+)\b/,
+    /\b(?:reviews?(?! campaign)|post(?:s|ing)?|write-?up|content|video|vlog|story|article|share|submi\w+)\b/,
   ),
 };
 
@@ -68,7 +68,7 @@ export type DateLabel = keyof typeof DATE_LABELS;
 
 /** In the date's own clause, these cancel any label: "게시물은 12/31까지 유지". */
 export const DATE_EXCLUSION_PATTERN = joinPatterns(
-  /유지|보관|삭제|휴[무관진업점]|연휴|공휴일|쉽니다|쉬는|쉬어|만석|대관|제외|(?:방문|체험|예약|이용)[은는이가]? ?(?:불가|어렵|어려|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
+  /유지|보관|삭제|휴[무관진업점]|연휴|공휴일|쉽니다|쉬는|쉬어|쉬$|만석|대관|제외|(?:방문|체험|예약|이용)[은는이가]? ?(?:불가|어렵|어려|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
   /우천 ?시|비 ?오면|(?:변경|연기|취소|거절)될 수/,
   /\b(?:keep|remain|stay (?:up|live|public)|avoid|exclusiv\w+|closed|unavailable|fully booked|blackout|rain date|if it rains)\b/,
 );
@@ -91,7 +91,7 @@ export const SUPERSEDED_AFTER_PATTERN =
 export const REPLACEMENT_GAP_PATTERN = /^\)?(?:까지)? ?(?:→|에서|to) ?~?$/;
 
 export const REVISION_PATTERN = joinPatterns(
-  /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|정정|수정|오타|그럼/,
+  /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|정정|수정(?=[합했됐되됨]|해 ?드|사항)|오타|그럼/,
   /로 ?(?:할[게께]|하[겠죠]|하$|다시|해 ?[주드둘]|맞[춰추]|확정|부탁)/,
   /\b(?:mov(?:e|ed|ing)|push\w*|chang\w+|resched\w+|extend\w*|postpon\w+|instead|meant|correction|make (?:it|that)|works|could we do|raised?|bump\w*|is now)\b/,
 );
@@ -118,3 +118,9 @@ export const ON_DAY_AFTER_PATTERN =
 /** Text after a date that is a reason or another appointment: "20일은 상견례니까". */
 export const ASIDE_AFTER_PATTERN =
   /^(?:이?(?:시니|니까|라서?|시라)|(?:[은는]|에는|부터) (?!.*(?:[되돼됩될]|가능|어[때떠]|괜찮|밖에|예약|방문|체험)))/;
+
+/** Text after a date that is proposed or accepted in a conversation. */
+export const AGREEMENT_AFTER_PATTERN =
+  /^(?:까지)?[은는도]? ?(?:어[때떠떨]|괜찮|좋[아습]|될까|(?:is )?(?:ok|fine|good|works)\b)/i;
+
+export const STAY_PATTERN = /\d박|\b(?:\d|one|two|three)[ -]nights?\b/i;

@@ -22,14 +22,16 @@ const GENERIC_NOUNS = toAlternation(`
 
 const FUNCTION_WORDS = toAlternation(`
   네 넵 예 아 앗 오 저 나 내 제 저희 우리 여기 이 그 또 및 외 등 첫 한 두 세 둘 총 각 더 꼭 잘 안 다 새 새로 연 된 온 할 갈 감 함 됨 나온 밀린 작은 다른 모든 모두
-  그리고 그럼 혹시 먼저 다시 직접 아직 이미 바로 너무 정말 역시 같은 나의 좋은 위한 대한 언니 오빠 누나 엄마 아빠 동생 친구 남편 아내 여보 짝꿍 예랑 그거 이거 됐어 맞아 있어 했어 문을 후 전 뒤`);
+  그리고 그럼 혹시 먼저 다시 직접 아직 이미 바로 너무 정말 역시 같은 나의 좋은 위한 대한 언니 오빠 누나 엄마 아빠 동생 친구 남편 아내 여보 자기 자기야 짝꿍 예랑 그거 이거 됐어 맞아 있어 했어 문을 후 전 뒤`);
 
 const PARTICLES =
   '으로|에서|에게|께서|이랑|이고|인데|이야|이요|[은는이가을를의에엔로와과도만랑야요]';
 
 export const NON_NAME_WORD_PATTERN = joinPatterns(
   new RegExp(`^(?:${GENERIC_NOUNS}|${JOB_TITLES}){1,4}(?:${PARTICLES}){0,2}$`),
-  new RegExp(`^(?:${FUNCTION_WORDS}|${SITE_NAME_PATTERN.source})$`),
+  new RegExp(
+    `^(?:${FUNCTION_WORDS}|${PARTICLES}|${SITE_NAME_PATTERN.source})$`,
+  ),
   // Verb and adjective endings.
   /(?:니다|니까|[어아에예해세게네고려돼나까구데지]요|[는던죠께]|[하되으주오가리드]신|[해어아라셔와돼려]서|[는인]데|[하되으]면|[하이되]며|[하되시리]고|드[린릴]|지만|으로|부터|까지|님|를|(?<=..)(?<![마노가고])을)$/,
   /^[가-힣]{2}(?:한|된|할|하실)(?<=(?:단장|준비|오픈|첨부|위치|신청|선정|출시|진행|안내|예약|요청|완성|방문).{1,2})$/,
@@ -38,7 +40,7 @@ export const NON_NAME_WORD_PATTERN = joinPatterns(
 
 /** A particle or copula that ends a name: "밤비늘이에요", "백송메밀의". */
 export const NAME_SUFFIX_PATTERN =
-  /(?<=[가-힣A-Za-z\d]{2})(?:입니[다더]|이에요|예요|에요|인데요|이고요|이라고|에서는?|의|(?<![뜰틀]리)에)$/;
+  /(?<=[가-힣A-Za-z\d]{2})(?:입니[다더]|이에요|예요|에요|인데요|이고요|이라[고는]|에서는?|의|(?<![뜰틀]리)에)$/;
 
 export const COMMON_ENGLISH_WORDS = new Set(
   `a about after all also an and any are as at be before best both but by can could dear do done first for from good great
@@ -83,7 +85,7 @@ export const NAME_CONTEXTS: NameContext[] = [
     score: 4,
   },
   {before: /\] ?$/, score: 4},
-  {before: new RegExp(String.raw`\[${REGION}[^\]]*\] ?$`), score: 6},
+  {before: new RegExp(String.raw`\[${REGION}[^\]]*\] ?$`), score: 9},
   {before: /[[【<]$/, after: /^[\]】>]/, score: 4},
   {before: /['"「『]$/, after: /^['"」』]/, score: 4},
   {before: /(?:브랜드|업체|쇼핑몰|회사|가게|전문|여기) '?$/, score: 4},
@@ -99,8 +101,9 @@ export const NAME_CONTEXTS: NameContext[] = [
   },
   {after: new RegExp(`^의? (?:${JOB_TITLES})`), score: 7},
   {
-    after: /^['"]? ?(?:입니[다더]|이에요|예요|인데요|이?라고 (?:합니다|해요))/,
-    score: 5,
+    after:
+      /^['"]? ?(?:입니[다더]|이에요|예요|인데요|이?라고 (?:합니다|해요)|이?라는 )/,
+    score: 7,
   },
   {after: /^에서 /, score: 3},
   {
@@ -126,12 +129,12 @@ const BUSINESS_TYPES = toAlternation(`
 
 const CATEGORIES = toAlternation(`
   맛집 뷰티 여행 숙소 화장품 웨딩 신혼 예물 예복 스냅 부케 반지 청첩장 메이크업 혼수 가전 팝업 스토어
-  봄 여름 가을 겨울 시즌 신년 새해 설 추석 선물 세트 주말 평일 무료 오픈 기념 할인 이벤트 시식회 투어`);
+  봄 여름 가을 겨울 시즌 맞이 신년 새해 설 추석 선물 세트 주말 평일 무료 오픈 기념 할인 이벤트 시식회 투어`);
 
 /** The last word of a business name. */
 export const BUSINESS_TYPE_PATTERN = new RegExp(`(?:${BUSINESS_TYPES})$`);
 
 /** A kind of business or product, with no proper name. */
 export const CATEGORY_ONLY_PATTERN = new RegExp(
-  `^(?:(?:${BUSINESS_TYPES}|${CATEGORIES}) ?){1,4}$`,
+  `^(?:(?:${BUSINESS_TYPES}|${CATEGORIES}) ?){1,4}(?:${PARTICLES})?$`,
 );

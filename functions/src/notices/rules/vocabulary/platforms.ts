@@ -5,7 +5,7 @@ import type {Vocabulary} from '../textSpans';
 export const PLATFORM_TERMS: Vocabulary<string> = {
   blog: /(?<!포|오마이)블로그|블로거|티스토리|(?<![가-힣])블(?:로|록)(?![가-힣])|\bblog\b/i,
   instagram:
-    /인스타(?:그램)?|인별|릴스|(?<!스)피드(?!백)|(?<![가-힣])스토리(?!텔링)|\b(?:insta(?:gram)?|ig|reels?|feed post|carousel)\b/i,
+    /인스타(?:그램)?|인별|릴스|(?<!스)피드(?!백)|(?<![가-힣])스토리(?!텔링)|\b(?:insta(?:gram)?|ig|reels?|feed post|your feed|carousel)\b/i,
   유튜브: /유튜브|유툽|쇼츠|숏츠/,
   YouTube: /\b(?:youtube|yt|shorts)\b/i,
   틱톡: /틱톡/,
