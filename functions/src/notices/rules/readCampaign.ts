@@ -22,7 +22,11 @@ import {readVisit, selectVisit} from './fields/readVisit';
 import {joinProse} from './mentions/findMentions';
 import type {ParsedSentence} from './mentions/findMentions';
 import {hasHangul} from './textSpans';
-import {DELIVERY_PATTERN, OFFER_PATTERN} from './vocabulary/campaigns';
+import {
+  DELIVERY_PATTERN,
+  OFFER_PATTERN,
+  VISIT_OFFER_PATTERN,
+} from './vocabulary/campaigns';
 
 const NO_DEADLINE: StatedDeadline = {date: null, offset: null};
 const MAX_NOTE_SENTENCE_COUNT = 4;
@@ -109,6 +113,11 @@ export function readCampaign(
     statedVisit ??
     (acceptsBareVisit(sentences, kind) ? selectVisit(dates, 0) : null);
   const window = selectDate(dates, 'window');
+  const details = readDetails(sentences);
+  const isVisited =
+    visit !== null ||
+    (kind !== 'articlePublish' &&
+      (VISIT_OFFER_PATTERN.test(prose) || !DELIVERY_PATTERN.test(prose)));
   const deadlines = readDeadlines(sentences, dates);
   const platformNames = new Set([
     ...readPlatformNames(sentences),
@@ -133,6 +142,8 @@ export function readCampaign(
       toTarget(name, deadlines.byPlatformName.get(name)),
     ),
     ...readMoney(sentences, kind, readDate(dates, 'payment')),
-    ...readDetails(sentences),
+    ...details,
+    // The only address in a notice about a parcel or an article is the sender's.
+    address: isVisited ? details.address : null,
   };
 }

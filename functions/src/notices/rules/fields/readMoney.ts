@@ -38,7 +38,7 @@ function standsAlone({clauseBefore, after}: LabelledAmount): boolean {
   const lastWord = clauseBefore.trimEnd().split(' ').at(-1) ?? '';
   return (
     AMOUNT_END_PATTERN.test(after) &&
-    !lastWord.endsWith('(') &&
+    !/\($|^(?:is|are|at|for)$/.test(lastWord) &&
     findNames(lastWord).length === 0
   );
 }

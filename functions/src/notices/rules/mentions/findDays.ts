@@ -31,6 +31,8 @@ const DAY_RANGE_HYPHEN_PATTERN = new RegExp(
   String.raw`(?<=${MONTH_PREFIX}\d\d? ?)-(?= ?\d\d?\b(?![/:시]|\.\d| ?[ap]m))`,
   'gi',
 );
+// chrono would read "13월 5일" as 3월 5일.
+const INVALID_MONTH_PATTERN = /(?<!\d)(?:1[3-9]|[2-9]\d)월 ?\d\d?일/;
 const SAME_DAY_GAP_PATTERN = /^(?:인|,|\.| the)? ?\(?$/;
 
 function buildCalendarParts(
@@ -223,7 +225,10 @@ export function findDays(sentenceText: string): Token<DateParts>[] {
   // A platform name may contain a day word: "오늘의집".
   const text = maskSpans(
     sentenceText,
-    findTerms(sentenceText, PLATFORM_TERMS),
+    findTerms(sentenceText, {
+      ...PLATFORM_TERMS,
+      invalidDate: INVALID_MONTH_PATTERN,
+    }),
   ).replace(DAY_RANGE_HYPHEN_PATTERN, '~');
   const tokens = removeOverlaps([
     ...findTokens(text, DAY_RULES),

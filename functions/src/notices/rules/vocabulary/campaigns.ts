@@ -70,7 +70,7 @@ export const CAMPAIGN_COUNT_PATTERN =
   /(?:[두세네]|다섯|[2-9]) ?(?:건|곳|군데|개(?:예요|요|입니다))|\b(?:two|three|four) (?:\w+ )?(?:campaigns|deals|bookings|jobs)/i;
 
 export const REVIEW_PATTERN =
-  /리뷰|후기|포스팅|원고|업로드|발행|\b(?:review|post|article|video)\b/i;
+  /리뷰|후기|포스팅|원고|업로드|발행|마감|\b(?:review|post|article|video)\b/i;
 
 /** Marks a message about an application or a finished campaign, when it also has no posting date. */
 export const NO_WORK_PATTERN = joinPatterns(

@@ -39,7 +39,9 @@ export const DATE_LABELS = {
     /\b(?:drafts?|for approval|preview link)\b/,
   ),
   window: joinPatterns(
-    /(?:체험|방문|이용|사용|투숙|숙박|촬영|예약)[은는이]? ?(?:가능 ?(?:기간|일)?|기간|기한|마감)/,
+    /(?:체험|방문|이용|사용|투숙|숙박|촬영|예약)[은는이]? ?(?:가능 ?(?:기간|일)?|기간|기한)/,
+    // Right after a date, "방문 마감" is two labels: "5/12 방문 마감 5/19".
+    /(?<!^ )(?:체험|방문) ?마감/,
     /\b(?:(?:visit(?:ing)?|experience|booking) (?:window|period)|redeem|valid(?: for visits?)?)\b/,
   ),
   booking: includeDeadlineWord(
