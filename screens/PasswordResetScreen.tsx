@@ -16,6 +16,7 @@ import {defineEmailField} from '../lib/Helpers/accountFields';
 import {useDependencies} from '../lib/Hooks/useAppServices';
 import {useLocalizer} from '../lib/Hooks/useLocalizer';
 import {useServerRequest} from '../lib/Hooks/useServerRequest';
+import {layout} from '../styles/layout';
 import type {ScreenProps} from '../types/navigation';
 
 export function PasswordResetScreen({
@@ -62,7 +63,10 @@ export function PasswordResetScreen({
           <EmptyState
             icon={faEnvelopeOpenText}
             title={t('account.reset.sentTitle')}
-            message={t('account.reset.sentMessage', {email: recipient})}>
+            message={t('account.reset.sentMessage')}>
+            <AppText variant="bodyStrong" style={layout.centeredText}>
+              {recipient}
+            </AppText>
             <Button
               isCompact
               variant="text"

@@ -10,7 +10,7 @@ import {useLocalizer} from '../../lib/Hooks/useLocalizer';
 import {IconButton} from '../Common/IconButton';
 import {FormTextField} from '../Form/TextField';
 import {EmailField} from './EmailField';
-import {LinkRow} from './LinkRow';
+import {LinkButton, LinkRow} from './LinkRow';
 import {RequestErrorBanner} from './RequestErrorBanner';
 
 interface EmailSignInFieldsProps {
@@ -58,16 +58,18 @@ export function EmailSignInFields({
         }
       />
       <RequestErrorBanner />
-      <LinkRow
-        links={
-          isSignUp
-            ? [{label: t('account.email.showSignIn'), onPress: toggleSignUp}]
-            : [
-                {label: t('account.reset.open'), onPress: openPasswordReset},
-                {label: t('account.email.showSignUp'), onPress: toggleSignUp},
-              ]
-        }
-      />
+      <LinkRow>
+        {!isSignUp && (
+          <LinkButton
+            label={t('account.reset.open')}
+            onPress={openPasswordReset}
+          />
+        )}
+        <LinkButton
+          label={t(`account.email.${isSignUp ? 'showSignIn' : 'showSignUp'}`)}
+          onPress={toggleSignUp}
+        />
+      </LinkRow>
     </FormProvider>
   );
 }

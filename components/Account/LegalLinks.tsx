@@ -5,7 +5,7 @@ import {useLocalizer} from '../../lib/Hooks/useLocalizer';
 import {LEGAL_DOCUMENT_NAMES, LEGAL_DOCUMENTS} from '../../locales/legal';
 import {layout} from '../../styles/layout';
 import {AppText} from '../Common/AppText';
-import {LinkRow} from './LinkRow';
+import {LinkButton, LinkRow} from './LinkRow';
 
 export function LegalLinks(): ReactElement {
   const navigation = useNavigation();
@@ -18,12 +18,15 @@ export function LegalLinks(): ReactElement {
         style={layout.centeredText}>
         {t('account.legalNotice')}
       </AppText>
-      <LinkRow
-        links={LEGAL_DOCUMENT_NAMES.map(document => ({
-          label: LEGAL_DOCUMENTS[document][language].title,
-          onPress: () => navigation.navigate('Legal', {document}),
-        }))}
-      />
+      <LinkRow>
+        {LEGAL_DOCUMENT_NAMES.map(document => (
+          <LinkButton
+            key={document}
+            label={LEGAL_DOCUMENTS[document][language].title}
+            onPress={() => navigation.navigate('Legal', {document})}
+          />
+        ))}
+      </LinkRow>
     </View>
   );
 }

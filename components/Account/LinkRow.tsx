@@ -1,24 +1,21 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {LabelledAction} from '../../lib/Hooks/useFeedback';
 import {layout} from '../../styles/layout';
 import {Button} from '../Common/Button';
 
 interface LinkRowProps {
-  links: (LabelledAction & {isDisabled?: boolean})[];
+  children: ReactNode;
 }
 
-/** Centred text buttons that wrap under large text. */
-export function LinkRow({links}: LinkRowProps): ReactElement {
-  return (
-    <View style={[layout.chipRow, styles.row]}>
-      {links.map((link, index) => (
-        <Button key={index} isCompact variant="text" {...link} />
-      ))}
-    </View>
-  );
+export function LinkButton(props: ComponentProps<typeof Button>): ReactElement {
+  return <Button isCompact variant="text" {...props} />;
+}
+
+/** Centres its links and wraps them under large text. */
+export function LinkRow({children}: LinkRowProps): ReactElement {
+  return <View style={[layout.chipRow, styles.row]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  row: {justifyContent: 'center'},
+  row: {alignItems: 'center', justifyContent: 'center'},
 });

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {parsePhoneCode} from '../../lib/Domain/Account/credentials';
 import {MINUTE_MS} from '../../lib/Domain/dates';
 import {formatMobileNumber} from '../../lib/Domain/Input/phone';
@@ -10,8 +11,9 @@ import type {
   SentCode,
 } from '../../lib/Hooks/usePhoneVerification';
 import {useSecondsUntil} from '../../lib/Hooks/useSecondsUntil';
+import {AppText} from '../Common/AppText';
 import {FormTextField} from '../Form/TextField';
-import {LinkRow} from './LinkRow';
+import {LinkButton, LinkRow} from './LinkRow';
 import {RequestErrorBanner} from './RequestErrorBanner';
 
 interface PhoneVerificationFieldsProps {
@@ -87,23 +89,27 @@ function CodeStep({verification, sentCode}: CodeStepProps): ReactElement {
         onSubmitEditing={() => submitForm()}
       />
       <RequestErrorBanner />
-      <LinkRow
-        links={[
-          {
-            label: t('account.phone.change'),
-            isDisabled: isPending,
-            onPress: editPhone,
-          },
-          {
-            label:
-              secondCount > 0
-                ? t('account.phone.resendIn', {secondCount})
-                : t('account.phone.resend'),
-            isDisabled: isPending || secondCount > 0,
-            onPress: () => resendCode(sentCode.phone),
-          },
-        ]}
-      />
+      <LinkRow>
+        <LinkButton
+          label={t('account.phone.change')}
+          isDisabled={isPending}
+          onPress={editPhone}
+        />
+        {secondCount > 0 ? (
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            style={styles.countdown}>
+            {t('account.phone.resendIn', {secondCount})}
+          </AppText>
+        ) : (
+          <LinkButton
+            label={t('account.phone.resend')}
+            isDisabled={isPending}
+            onPress={() => resendCode(sentCode.phone)}
+          />
+        )}
+      </LinkRow>
     </>
   );
 }
@@ -124,3 +130,7 @@ export function PhoneVerificationFields({
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: {fontVariant: ['tabular-nums'], paddingHorizontal: 12},
+});

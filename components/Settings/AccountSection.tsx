@@ -16,8 +16,8 @@ export function AccountSection(): ReactElement {
   const {user} = useSession();
   const {displayName} = useProfile();
   const {t} = useLocalizer();
-  const [openSheet, setOpenSheet] = useState<'name' | 'phone' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
+  const [isPhoneSheetOpen, setIsPhoneSheetOpen] = useState(false);
 
   return (
     <SettingsSection title={t('settings.section.account')}>
@@ -25,7 +25,7 @@ export function AccountSection(): ReactElement {
         icon={faUser}
         title={t('account.name.label')}
         value={displayName}
-        onPress={() => setOpenSheet('name')}
+        onPress={() => setIsNameSheetOpen(true)}
       />
       {user.email !== null && (
         <ListRow
@@ -35,9 +35,13 @@ export function AccountSection(): ReactElement {
           subtitle={user.email}
         />
       )}
-      <PhoneRow onPress={() => setOpenSheet('phone')} />
-      {openSheet === 'name' && <NameSheet onClose={closeSheet} />}
-      {openSheet === 'phone' && <ProfilePhoneSheet onClose={closeSheet} />}
+      <PhoneRow onPress={() => setIsPhoneSheetOpen(true)} />
+      {isNameSheetOpen && (
+        <NameSheet onClose={() => setIsNameSheetOpen(false)} />
+      )}
+      {isPhoneSheetOpen && (
+        <ProfilePhoneSheet onClose={() => setIsPhoneSheetOpen(false)} />
+      )}
     </SettingsSection>
   );
 }

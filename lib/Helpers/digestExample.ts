@@ -15,6 +15,7 @@ export function buildExampleSource(
       {
         ...campaign,
         title: t('settings.digest.exampleVisit'),
+        status: 'scheduled',
         visitAt: joinDateTime(today, '14:00'),
       },
       {

@@ -32,7 +32,7 @@ export const account: typeof ko.account = {
     send: 'Send reset link',
     sentTitle: 'Check your inbox',
     sentMessage:
-      "If {{email}} has an account, a link is on its way. Look in spam if you don't see it.",
+      "If this address has an account, a link is on its way. Look in spam if you don't see it.",
     retry: "I didn't get an email",
     back: 'Return to sign-in',
   },

@@ -91,7 +91,7 @@ export const settings = {
   },
   deleted: {
     title: '최근 삭제',
-    rule: '삭제한 항목은 {{dayCount}}일 동안 복원할 수 있고, 그 뒤에는 완전히 지워져요.',
+    rule: '삭제한 항목은 {{dayCount}}일 동안만 복원할 수 있어요.',
     empty: '삭제한 항목이 없어요',
     daysLeft_one: '{{count}}일 남음',
     daysLeft_other: '{{count}}일 남음',
