@@ -43,16 +43,19 @@ export function findTokens<Value>(
   text: string,
   rules: TokenRule<Value>[],
 ): Token<Value>[] {
-  const tokens = rules.flatMap(([pattern, readValue]) =>
-    [...text.matchAll(new RegExp(pattern, `${pattern.flags}g`))].flatMap(
-      match => {
-        const value = readValue(match);
-        return value === null
-          ? []
-          : {start: match.index, end: match.index + match[0].length, value};
-      },
-    ),
-  );
+  // Most rules do not match, and `test` is much cheaper than the copy that `matchAll` needs.
+  const tokens = rules
+    .filter(([pattern]) => pattern.test(text))
+    .flatMap(([pattern, readValue]) =>
+      [...text.matchAll(new RegExp(pattern, `${pattern.flags}g`))].flatMap(
+        match => {
+          const value = readValue(match);
+          return value === null
+            ? []
+            : {start: match.index, end: match.index + match[0].length, value};
+        },
+      ),
+    );
   return removeOverlaps(tokens);
 }
 

@@ -66,7 +66,7 @@ function inferAmountRole(
   const isPaid = PAYING_VERB_PATTERN.test(clauseAfter);
   const isExpense =
     EXPENSE_NAME_PATTERN.test(clauseBefore) ||
-    /^ (?:for|towards?) your /.test(clauseAfter);
+    /^ (?:for|towards?) (?!the |an? |one |two )/.test(clauseAfter);
   if (isExpense) {
     const isListedWithFee =
       previousFee !== null &&

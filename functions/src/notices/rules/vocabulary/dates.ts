@@ -18,7 +18,7 @@ export const DATE_LABELS = {
   ),
   unrelated: includeDeadlineWord(
     /신청|모집|접수|응모|회신|답장|답변|(?:참석|진행|가능|참여) ?여부|취소|문의|고객센터|피드백|캡처|인사이트|계약서|서류/,
-    /발송|출고|배송(?! ?(?:형|체험|완료|받|캠페인|[)\]]))|택배|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈/,
+    /발송|출고|배송(?! ?(?:형|체험|완료|받|캠페인|[)\]]))|택배|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈|샘플/,
     /할인|세일|특가|프로모션|이벤트|쿠폰|판매|예매|구매(?! ?(?:평|후기|리뷰))|주문|결제|(?:행사|축제|전시|활용|운영) ?기간|영업/,
     /출시|런칭|론칭|오픈|개장|개막|개강|열[리립려](?!는 $)|진행되는|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실/,
     /올리신|올려 ?주신|쓰신|작성하신|연락(?! ?드)/,
@@ -57,7 +57,7 @@ export const DATE_LABELS = {
   deadline: joinPatterns(/마감|기한|데드라인/, /\b(?:due|deadline|cut-?off)\b/),
   publish: joinPatterns(
     /발행|게재(?!료)|게시(?![물글])|업로드|업뎃|송출|공개|올[려리릴]|(?:포스팅|등록) ?(?:지정)?(?:일|날짜)|지정일/,
-    /\b(?:publi(?:sh\w*|cation)|upload\w*|live|go(?:es)? up|(?:is|be|put) up|post(?:ed|ing date| it| on| date))\b/,
+    /\b(?:publi(?:sh\w*|cation)|upload\w*|live|go(?:es)? up|(?:is|be|put) up|(?:must|should|to) be posted|post(?:ing date| it| on| date))\b/,
   ),
   content: joinPatterns(
     ...Object.values(PLATFORM_TERMS),
@@ -76,7 +76,7 @@ export const DATE_EXCLUSION_PATTERN = joinPatterns(
 );
 
 export const LIMIT_BEFORE_PATTERN =
-  /(?:(?<![가-힣~])~|~(?! )|늦어도|\b(?:(?<!(?:come|stop|drop|swing|pop) )by|before|until|till|through|no later than)\b:?(?: the)?) ?$/i;
+  /(?:(?<![가-힣~])~|~(?! )|늦어도|\b(?:(?<!(?:come|stop|drop|swing|pop) )by|before|until|till|through|up to|no later than)\b:?(?: the)?) ?$/i;
 
 export const LIMIT_AFTER_PATTERN =
   /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|이전|중으로|넘기|[이가] 지나면|at the latest)/;

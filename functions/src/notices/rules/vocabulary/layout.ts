@@ -71,7 +71,7 @@ export const SENTENCE_BREAK_PATTERN = new RegExp(
 export const CLAUSE_BREAK_PATTERN = joinPatterns(
   /[,;] | [/+] | (?:and|but|then|so|plus) /,
   /(?<=[가-힣])(?<![원광출참공재최입창])고요? /,
-  /(?:[하이되으리]며|[는인은한]데|니까|[이라]라서|이라|지만|테니) /,
+  /(?:[하이되으리]며|[는인은한]데|니까|[이라]라서|이라|지만|테니|[있없]어서|때문에) /,
 );
 
 export const URL_PATTERN = /https?:\/\/[!-'*-;=?-Z^-~]+(?<![.,!?])/;
