@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useMemo, useRef, useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Campaign} from '../../lib/Domain/campaign';
@@ -33,6 +34,7 @@ export function CampaignPicker({
   const {t, formatAmount, formatDate} = useLocalizer();
   const today = useToday();
   const allCampaigns = useCampaigns();
+  const listRef = useRef<FlashListRef<Campaign>>(null);
   const [query, setQuery] = useState('');
   const campaigns = useMemo(
     () => sortCampaigns(allCampaigns, today),
@@ -42,6 +44,11 @@ export function CampaignPicker({
     () => filterCampaigns(campaigns, {...EMPTY_CAMPAIGN_FILTER, query}),
     [campaigns, query],
   );
+
+  function changeQuery(newQuery: string): void {
+    setQuery(newQuery);
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }
 
   function renderCampaign(campaign: Campaign): ReactElement {
     const date = getActivityDate(campaign);
@@ -67,12 +74,11 @@ export function CampaignPicker({
           label={t('campaignList.search')}
           placeholder={t('campaignList.searchPlaceholder')}
           query={query}
-          onChange={setQuery}
+          onChange={changeQuery}
         />
       </View>
       <FlashList
-        // A new key returns the list to the top for each query.
-        key={query}
+        ref={listRef}
         data={matches}
         keyExtractor={campaign => campaign.id}
         renderItem={({item}) => renderCampaign(item)}
@@ -85,6 +91,7 @@ export function CampaignPicker({
         }
         contentContainerStyle={layout.screenContent}
         keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
       />
     </Sheet>
   );

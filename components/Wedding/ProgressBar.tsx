@@ -27,6 +27,7 @@ export function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={percent}>
       <Bar
+        useNativeDriver
         progress={percent / 100}
         width={null}
         height={8}

@@ -1,207 +1,32 @@
+import type {ParseKeys} from 'i18next';
+import {getTranslator} from '../../../locales';
 import type {Translator} from '../../../locales';
-import type {Campaign} from '../../Domain/campaign';
-import {getTargetDeadline, getVisitDate} from '../../Domain/campaignDates';
-import {getTimePart, getZonedDate} from '../../Domain/dates';
-import {sumPayments} from '../../Domain/Earnings/paymentTotals';
-import type {
-  ExportRecords,
-  ProgressEntry,
-} from '../../Domain/Export/exportRecords';
+import type {ExportRecords} from '../../Domain/Export/exportRecords';
 import {SHEET_TYPES} from '../../Domain/Export/exportRequest';
 import type {SheetType} from '../../Domain/Export/exportRequest';
-import type {PaymentEntry} from '../../Domain/payments';
-import {getPlatformLabel, getStatusLabel} from '../../Helpers/labels';
-import {createSheetTable, defineColumn} from './sheetTable';
-import type {Column, SheetTable} from './sheetTable';
+import type {Language, Profile} from '../../Domain/profile';
+import {
+  listCampaignColumns,
+  listProgressColumns,
+  listSettlementColumns,
+} from './sheetColumns';
+import {createSheetTable} from './sheetTable';
+import type {SheetTable} from './sheetTable';
 
-const NAME_WIDTH = 21;
-const TITLE_WIDTH = 34;
-const LONG_TEXT_WIDTH = 48;
-
-const AMOUNT_KEYS = [
-  'grossKrw',
-  'taxKrw',
-  'netKrw',
-  'settledKrw',
-  'unsettledKrw',
-  'refundKrw',
-] as const;
-
-function joinValues(values: (string | null)[]): string | null {
-  return values.filter(Boolean).join(', ') || null;
-}
-
-function listCampaignColumns(t: Translator): Column<Campaign>[] {
-  return [
-    defineColumn(
-      t('campaign.field.title'),
-      'text',
-      row => row.title,
-      TITLE_WIDTH,
-    ),
-    defineColumn(
-      t('campaign.field.brand'),
-      'text',
-      row => row.brand,
-      NAME_WIDTH,
-    ),
-    defineColumn(
-      t('campaign.field.kind'),
-      'text',
-      row => t(`campaign.kind.${row.kind}`),
-      NAME_WIDTH,
-    ),
-    defineColumn(t('exporting.column.status'), 'text', row =>
-      getStatusLabel(row, t),
-    ),
-    defineColumn(t('campaign.field.siteName'), 'text', row => row.siteName),
-    defineColumn(t('campaign.field.visitDate'), 'date', getVisitDate),
-    defineColumn(
-      t('campaign.field.visitTime'),
-      'time',
-      row => row.visitAt && getTimePart(row.visitAt),
-    ),
-    defineColumn(t('campaign.field.receivedAt'), 'date', row => row.receivedAt),
-    defineColumn(
-      t('campaign.field.draftDeadline'),
-      'date',
-      row => row.draftDeadline,
-    ),
-    defineColumn(t('campaign.field.publishAt'), 'date', row => row.publishAt),
-    defineColumn(
-      t('campaign.field.reviewDeadline'),
-      'date',
-      row => row.reviewDeadline,
-    ),
-    defineColumn(
-      t('campaign.field.benefitValueKrw'),
-      'amount',
-      row => row.benefitValueKrw,
-    ),
-    defineColumn(
-      t('campaign.field.expenseKrw'),
-      'amount',
-      row => row.expenseKrw,
-    ),
-    defineColumn(
-      t('campaign.field.platforms'),
-      'text',
-      row =>
-        joinValues(
-          row.reviewTargets.map(target => getPlatformLabel(target, t)),
-        ),
-      NAME_WIDTH,
-    ),
-    defineColumn(
-      t('exporting.column.postedUrl'),
-      'text',
-      row => joinValues(row.reviewTargets.map(target => target.postedUrl)),
-      LONG_TEXT_WIDTH,
-    ),
-    defineColumn(
-      t('campaign.field.notes'),
-      'text',
-      row => row.notes,
-      LONG_TEXT_WIDTH,
-    ),
-  ];
-}
-
-function listProgressColumns(
-  t: Translator,
-  timezone: string,
-): Column<ProgressEntry>[] {
-  return [
-    defineColumn(
-      t('campaign.field.title'),
-      'text',
-      row => row.campaign.title,
-      TITLE_WIDTH,
-    ),
-    defineColumn(
-      t('campaign.field.kind'),
-      'text',
-      row => t(`campaign.kind.${row.campaign.kind}`),
-      NAME_WIDTH,
-    ),
-    defineColumn(t('exporting.column.status'), 'text', row =>
-      getStatusLabel(row.campaign, t),
-    ),
-    defineColumn(
-      t('exporting.column.platform'),
-      'text',
-      ({target}) => target && getPlatformLabel(target, t),
-    ),
-    defineColumn(
-      t('campaign.field.publishAt'),
-      'date',
-      row => row.campaign.publishAt,
-    ),
-    defineColumn(
-      t('campaign.field.reviewDeadline'),
-      'date',
-      ({campaign, target}) =>
-        target ? getTargetDeadline(campaign, target) : campaign.reviewDeadline,
-    ),
-    defineColumn(t('exporting.column.postedAt'), 'date', ({target}) =>
-      target?.postedAt ? getZonedDate(target.postedAt, timezone) : null,
-    ),
-    defineColumn(
-      t('exporting.column.postedUrl'),
-      'text',
-      ({target}) => target && target.postedUrl,
-      LONG_TEXT_WIDTH,
-    ),
-  ];
-}
-
-function listSettlementColumns(t: Translator): Column<PaymentEntry>[] {
-  return [
-    defineColumn(
-      t('campaign.field.title'),
-      'text',
-      row => row.campaign.title,
-      TITLE_WIDTH,
-    ),
-    defineColumn(
-      t('campaign.field.brand'),
-      'text',
-      row => row.campaign.brand,
-      NAME_WIDTH,
-    ),
-    defineColumn(t('exporting.column.paymentType'), 'text', ({payment}) =>
-      t(`campaign.paymentType.${payment.type}`),
-    ),
-    defineColumn(t('exporting.column.status'), 'text', ({payment}) =>
-      t(`campaign.paymentState.${payment.settled ? 'settled' : 'unsettled'}`),
-    ),
-    defineColumn(
-      t('campaign.field.expectedAt'),
-      'date',
-      row => row.payment.expectedAt,
-    ),
-    defineColumn(
-      t('campaign.field.settledAt'),
-      'date',
-      row => row.payment.settledAt,
-    ),
-    ...AMOUNT_KEYS.map(key =>
-      defineColumn<PaymentEntry>(
-        t(`exporting.column.${key}`),
-        'amount',
-        row => sumPayments([row.payment])[key],
-      ),
-    ),
-  ];
+/** A translation costs more than writing a cell, and no message here takes options. */
+function createCachedTranslator(language: Language): Translator {
+  const t = getTranslator(language);
+  const messages: Partial<Record<ParseKeys, string>> = {};
+  return ((key: ParseKeys) => (messages[key] ??= t(key))) as Translator;
 }
 
 /** Returns the tables of `sheetTypes`, in the order of `SHEET_TYPES`. */
 export function buildSheetTables(
   records: ExportRecords,
   sheetTypes: readonly SheetType[],
-  t: Translator,
-  timezone: string,
+  {language, timezone}: Pick<Profile, 'language' | 'timezone'>,
 ): SheetTable[] {
+  const t = createCachedTranslator(language);
   const tables: Record<SheetType, SheetTable> = {
     campaigns: createSheetTable(
       t('exporting.sheet.campaigns'),

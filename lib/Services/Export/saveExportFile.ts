@@ -1,4 +1,3 @@
-import {getTranslator} from '../../../locales';
 import type {FileGateway} from '../../../types/gateways';
 import type {Campaign} from '../../Domain/campaign';
 import {selectExportRecords} from '../../Domain/Export/exportRecords';
@@ -22,14 +21,9 @@ interface ExportOptions extends ExportRequest, WriteOptions {
 export async function saveExportFile(
   options: ExportOptions,
 ): Promise<string | null> {
-  const {campaigns, range, sheetTypes, files} = options;
-  const {language, timezone} = options.profile;
-  const tables = buildSheetTables(
-    selectExportRecords(campaigns, range, timezone),
-    sheetTypes,
-    getTranslator(language),
-    timezone,
-  );
+  const {campaigns, range, sheetTypes, profile, files} = options;
+  const records = selectExportRecords(campaigns, range, profile.timezone);
+  const tables = buildSheetTables(records, sheetTypes, profile);
   const base64Content = await writeWorkbook(tables, options);
   if (base64Content === null) {
     return null;

@@ -3,7 +3,7 @@ import {toCellValue} from './cellValues';
 import type {ColumnFormat} from './cellValues';
 import type {SheetTable} from './sheetTable';
 
-const DEFAULT_COLUMN_WIDTH = 17;
+const DEFAULT_COLUMN_WIDTH = 20;
 const FIRST_DATA_ROW_NUMBER = 2;
 
 const HIGHLIGHT_STYLE: Partial<Style> = {

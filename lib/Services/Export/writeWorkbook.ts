@@ -13,10 +13,13 @@ interface EncodableBuffer {
   toString(encoding: 'base64'): string;
 }
 
+// Level 1 serialises about a third faster than the default, for a file a third larger.
+export const XLSX_OPTIONS = {zip: {compressionOptions: {level: 1}}};
+
 const BATCH_ROW_COUNT = 250;
 
 // The remainder is the serialisation, for which exceljs reports no progress.
-const ROW_PROGRESS_FRACTION = 0.7;
+const ROW_PROGRESS_FRACTION = 0.5;
 
 /** React Native runs `setImmediate` as a microtask, so only a timer lets it render. */
 function yieldToEventLoop(): Promise<void> {
@@ -52,7 +55,7 @@ export async function writeWorkbook(
 
   onProgress(ROW_PROGRESS_FRACTION);
   await yieldToEventLoop();
-  const buffer: EncodableBuffer = await workbook.xlsx.writeBuffer();
+  const buffer: EncodableBuffer = await workbook.xlsx.writeBuffer(XLSX_OPTIONS);
   // Delivers a cancellation that was queued during the serialisation.
   await yieldToEventLoop();
   return signal.aborted ? null : buffer.toString('base64');
