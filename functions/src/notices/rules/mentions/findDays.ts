@@ -21,7 +21,7 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
 );
 
 // A number pair before one of these is a measurement or a ratio: "1.2 L", "3/4 full".
-const UNIT = String.raw`(?![.,/-]?\d|:\d\d| ?(?:%|(?:[ap]m|[kmc]?[glm]|oz|mb|gb|sec|min|hours?|stars?|full|cups?|inch\w*)\b|(?:배|점|장|개|명|인치|리터|컵|초|분|층|평|비율|정도|시간|스푼|키로)(?:[은는이가을를로의씩만]|으로)?(?![가-힣])))`;
+const UNIT = String.raw`(?![.,/-]?\d|:\d\d| ?(?:%|(?:[ap]m(?! ?\d)|[kmc]?[glm]|oz|mb|gb|sec|min|hours?|stars?|full|cups?|inch\w*)\b|(?:배|점|장|개|명|인치|리터|컵|초|분|층|평|비율|정도|시간|스푼|키로)(?:[은는이가을를로의씩만]|으로)?(?![가-힣])))`;
 const NUMBER_START = String.raw`(?<![\dA-Za-z]|\d[.,/:])`;
 const MONTH_PREFIX = String.raw`(?:\d[./]|\b(?:${MONTH_NAMES.join('|')})[a-z]{0,6} )`;
 const WEEKDAY_SUFFIX_PATTERN =

@@ -70,7 +70,7 @@ export type DateLabel = keyof typeof DATE_LABELS;
 
 /** In the date's own clause, these cancel any label: "게시물은 12/31까지 유지". */
 export const DATE_EXCLUSION_PATTERN = joinPatterns(
-  /유지|보관|삭제|휴[무관진업점]|연휴|공휴일|쉽니다|쉬는|쉬어|쉬$|만석|대관|제외|(?:방문|체험|예약|이용)[은는이가]? ?(?:불가|어렵|어려|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
+  /유지|보관|삭제|휴[무관진업점]|연휴|공휴일|쉽니다|쉬는|쉬어|쉬$|만석|꽉 ?[찼차]|예약[이은]? ?마감|대관|제외|(?:방문|체험|예약|이용)[은는이가]? ?(?:불가|어렵|어려|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
   /우천 ?시|비 ?오면|(?:변경|연기|취소|거절)될 수/,
   /\b(?:keep|remain|stay (?:up|live|public)|avoid|exclusiv\w+|closed|unavailable|fully booked|blackout|rain date|if it rains)\b/,
 );
