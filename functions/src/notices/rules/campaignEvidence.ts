@@ -9,6 +9,7 @@ import {
   NO_WORK_PATTERN,
   REJECTION_PATTERN,
   REVIEW_PATTERN,
+  REVIEW_PERIOD_PATTERN,
   SELECTION_PATTERN,
   TRADE_TERM_PATTERN,
 } from './vocabulary/campaigns';
@@ -32,11 +33,19 @@ export function hasPostingDate({
   );
 }
 
-/** A rejection says so in its opening; further down, the same words state a condition. */
-export function isRejectionOrAdvertisement(prose: string): boolean {
-  const isRejection = REJECTION_PATTERN.test(prose.slice(0, OPENING_LENGTH));
+/** A selection notice from a campaign site may carry the same footer as its advertisements. */
+export function isAdvertisement(text: string): boolean {
   return (
-    (isRejection || ADVERTISEMENT_PATTERN.test(prose)) &&
+    ADVERTISEMENT_PATTERN.test(text) &&
+    !ADDRESSED_SELECTION_PATTERN.test(text) &&
+    !REVIEW_PERIOD_PATTERN.test(text)
+  );
+}
+
+/** A rejection says so in its opening; further down, the same words state a condition. */
+export function isRejection(prose: string): boolean {
+  return (
+    REJECTION_PATTERN.test(prose.slice(0, OPENING_LENGTH)) &&
     !ADDRESSED_SELECTION_PATTERN.test(prose)
   );
 }
@@ -47,7 +56,7 @@ export function isCampaign(
   sentences: ParsedSentence[],
 ): boolean {
   const prose = joinProse(sentences);
-  if (isRejectionOrAdvertisement(prose)) {
+  if (isRejection(prose)) {
     return false;
   }
   const hasTradeTerm =

@@ -1,5 +1,5 @@
 import type {NoticeExtractor, StatedCampaign} from '../noticeExtractor';
-import {isCampaign} from './campaignEvidence';
+import {isAdvertisement, isCampaign} from './campaignEvidence';
 import {readLines} from './layout/readLines';
 import {splitSentences} from './layout/splitSentences';
 import {findMentions} from './mentions/findMentions';
@@ -8,6 +8,9 @@ import {splitCampaigns} from './splitCampaigns';
 
 async function extractCampaigns(text: string): Promise<StatedCampaign[]> {
   const sentences = splitSentences(readLines(text)).map(findMentions);
+  if (isAdvertisement(text)) {
+    return [];
+  }
   const listedCampaigns = splitCampaigns(sentences);
   if (listedCampaigns) {
     return listedCampaigns;

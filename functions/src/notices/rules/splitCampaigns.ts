@@ -2,7 +2,7 @@ import type {StatedCampaign} from '../noticeExtractor';
 import {
   hasPostingDate,
   isDeadlineStated,
-  isRejectionOrAdvertisement,
+  isRejection,
 } from './campaignEvidence';
 import {findNames} from './fields/findNames';
 import {readKind} from './fields/readKind';
@@ -112,7 +112,7 @@ function isListedCampaign(
     hasPostingDate(campaign) ||
     campaign.visitAt !== null ||
     campaign.visitWindowEnd !== null;
-  if (!section.slice(0, 2).some(hasName) || isRejectionOrAdvertisement(prose)) {
+  if (!section.slice(0, 2).some(hasName) || isRejection(prose)) {
     return false;
   }
   if (

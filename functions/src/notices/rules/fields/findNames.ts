@@ -37,7 +37,7 @@ export function findNames(prose: string): Token<string>[] {
     const end = match.index + word.length;
     const previous = names.at(-1);
     const gap = prose.slice(previous?.end, match.index);
-    if (previous && /^(?: | ?& ?)$/.test(gap)) {
+    if (previous && /^(?:의? | ?& ?)$/.test(gap)) {
       previous.value += gap + word;
       previous.end = end;
     } else if (!/^\d/.test(word)) {

@@ -133,7 +133,9 @@ function getVisitRole(date: LabelledDate): DateRole {
   const {parts, rangeStart} = date.value;
   const label = date.label?.value;
   if (!isLimit(date)) {
-    return label === 'window' && !parts.time ? 'unrelated' : 'visit';
+    return label === 'window' && (!parts.time || isCasualDay(parts))
+      ? 'unrelated'
+      : 'visit';
   }
   if (label !== 'window' && limitsPosting(date)) {
     return 'deadline';
@@ -158,7 +160,9 @@ function getUnrelatedRole(date: LabelledDate): DateRole | null {
     return 'payment';
   }
   if (!isLimit(date)) {
-    return date.value.parts.time && DATE_LABELS.visit.test(clause)
+    return date.value.parts.time &&
+      DATE_LABELS.visit.test(clause) &&
+      !DELIVERY_PATTERN.test(clause)
       ? 'visit'
       : 'unrelated';
   }

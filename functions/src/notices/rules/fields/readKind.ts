@@ -12,7 +12,7 @@ import {
 /** On a page about a 체험단, "기자단" on a line of its own is a menu entry. */
 function isArticle(prose: string): boolean {
   return ARTICLE_PATTERN.test(
-    EXPERIENCE_PATTERN.test(prose) ? prose.replace(/^기자단$/m, '') : prose,
+    prose.includes('체험') ? prose.replace(/^기자단$/m, '') : prose,
   );
 }
 

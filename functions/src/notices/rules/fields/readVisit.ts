@@ -1,6 +1,5 @@
 import type {LocalTime} from '../../../../../lib/Domain/dates';
 import type {StatedDate} from '../../noticeExtractor';
-import {isCalendarDay} from '../mentions/findDays';
 import type {DateParts} from '../mentions/findDays';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
 import {findTimes} from '../mentions/findTimes';
@@ -13,6 +12,7 @@ import {filterDates, toStatedDate} from './assignDateRoles';
 import type {AssignedDate} from './assignDateRoles';
 import {isCasualDay} from './getLabelledRole';
 
+const MAX_NOTE_SUFFIX_LENGTH = 18;
 const MAX_TIME_DISTANCE_SENTENCES = 3;
 
 /** Zero for a date that has neither a visit label nor a time. */
@@ -31,19 +31,16 @@ function scoreVisit({
   return isRevision ? 3 : Number(hasLabel) + Number(hasTime);
 }
 
-/** Beside a visit window, "토요일 17시 이후 방문" states opening hours and not a booking. */
-function isOpeningHours(
-  {value, label}: AssignedDate,
-  hasWindow: boolean,
-): boolean {
-  const isBareWeekday =
-    !isCalendarDay(value.parts) &&
-    !('weekOffset' in value.parts) &&
-    'weekday' in value.parts;
+/**
+ * A page with a period leaves the day to the reader. Its other dates are opening hours
+ * and events, unless they are as terse as a note or mention a booking.
+ */
+function isBookingNote({value, label, clauseAfter}: AssignedDate): boolean {
+  if (label?.value === 'booking' && value.parts.time) {
+    return true;
+  }
   return (
-    isBareWeekday &&
-    (label?.value === 'window' ||
-      (hasWindow && !(label?.value === 'booking' && value.parts.time)))
+    !isCasualDay(value.parts) && clauseAfter.length <= MAX_NOTE_SUFFIX_LENGTH
   );
 }
 
@@ -52,12 +49,15 @@ export function selectVisit(
   dates: AssignedDate[],
   minScore: number,
 ): AssignedDate | null {
-  const hasWindow = filterDates(dates, 'window').length > 0;
+  const hasPeriod = dates.some(
+    ({role, value}) =>
+      role === 'window' || (role === 'deadline' && value.rangeStart),
+  );
   const candidates = filterDates(dates, 'visit').filter(
     date =>
       scoreVisit(date) >= minScore &&
       !ASIDE_AFTER_PATTERN.test(date.after) &&
-      !isOpeningHours(date, hasWindow),
+      (!hasPeriod || isBookingNote(date)),
   );
   const lastChatProposal = candidates.findLast(
     date =>

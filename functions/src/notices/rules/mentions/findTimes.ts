@@ -49,6 +49,16 @@ function readChronoTime({start, text}: ParsedResult): LocalTime | null {
   );
 }
 
+/** In "9시부터 1시까지", "까지" closes the time range and does not make the day a deadline. */
+function includeRangeEnding(
+  token: Token<LocalTime>,
+  text: string,
+): Token<LocalTime> {
+  const endsRange =
+    text.endsWith('부터 ', token.start) && text.startsWith('까지', token.end);
+  return endsRange ? {...token, end: token.end + '까지'.length} : token;
+}
+
 export function findTimes(text: string): Token<LocalTime>[] {
   const chronoTimes = parseWithChrono(text, readChronoTime).filter(
     // chrono also finds "한 시" in "간단한 시술".
@@ -56,5 +66,7 @@ export function findTimes(text: string): Token<LocalTime>[] {
       /\d|오[전후]|저녁/.test(text.slice(start, end)) ||
       !/[가-힣]/.test(text.charAt(start - 1)),
   );
-  return removeOverlaps([...findTokens(text, TIME_RULES), ...chronoTimes]);
+  return removeOverlaps([...findTokens(text, TIME_RULES), ...chronoTimes]).map(
+    token => includeRangeEnding(token, text),
+  );
 }

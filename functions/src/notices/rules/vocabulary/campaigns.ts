@@ -47,13 +47,13 @@ export const DELIVERY_PATTERN = joinPatterns(
 );
 
 export const REJECTION_PATTERN = joinPatterns(
-  /선정되지 (?:않으셨|않았|못[했하]셨?)(?!을|다면)|미선정(?:되|입니| 안내)|탈락(?!자| 시)|떨어[졌짐]|(?:모시지|함께하지|선정해 드리지) 못|다음 기회에|진행이 어렵(?:습|게)/,
+  /선정되지 (?:않으셨|않았|못[했하]셨?)(?!을|다면)|미선정(?:되|입니| 안내)|(?:탈락|미당첨|낙첨)(?!자| ?시)|떨어[졌짐]|(?:모시지|함께하지|선정해 드리지) 못|다음 기회에|진행이 어렵(?:습|게)/,
   /(?:체험단|캠페인|협찬|선정|진행)[이가은는]? ?(?:취소|중단|무산|종료)(?:되었|됐|됨)/,
   /\b(?:not (?:been )?(?:selected|chosen)|(?:weren't|wasn't) (?:selected|chosen)|went with other|(?:has been|was) cancell?ed|review (?:has been|was) approved|won't be (?:moving|going) (?:forward|ahead))/,
 );
 
 export const ADVERTISEMENT_PATTERN =
-  /[([]광고[)\]]|수신 ?거부|지금 (?:바로 )?(?:신청|가입)|\b(?:unsubscribe|(?:sign up|apply) (?:today|now))\b/i;
+  /^(?:\[web발신\]\s)?(?:제목: )?[([]광고[)\]]|수신 ?거부|지금 (?:바로 )?(?:신청|가입)|(?<!(?:연장|취소|출금)[을를]? ?)신청하세요|\b(?:unsubscribe|(?:sign up|apply) (?:today|now))\b/i;
 
 export const ADDRESSED_SELECTION_PATTERN =
   /(?<!미)(?:선정|당첨)(?:되셨|되었|을 축하)|뽑히셨|\byou(?:'ve| have|'re| were| are)(?: been)? (?:selected|picked|chosen)/i;
@@ -81,3 +81,6 @@ export const NO_WORK_PATTERN = joinPatterns(
 /** Words with which a business addresses the reader directly. */
 export const OFFER_PATTERN =
   /저희|드릴게요|드리고 싶|드리려|\b(?:we|our|us)\b/i;
+
+export const REVIEW_PERIOD_PATTERN =
+  /(?:리뷰|후기|콘텐츠|포스팅) ?(?:등록|작성)? ?(?:기간|마감|기한)|\breview (?:period|deadline|due)/i;

@@ -39,7 +39,7 @@ export const DATE_LABELS = {
     /\b(?:drafts?|for approval|preview link)\b/,
   ),
   window: joinPatterns(
-    /(?:체험|방문|이용|사용|투숙|숙박|촬영|예약)[은는이]? ?(?:가능 ?(?:기간|일)?|기간|기한)/,
+    /(?:체험|방문|이용|사용|유효|식사|투숙|숙박|촬영|예약)[은는이]? ?(?:가능 ?(?:기간|일)?|기간|기한)/,
     // Right after a date, "방문 마감" is two labels: "5/12 방문 마감 5/19".
     /(?<!^ )(?:체험|방문) ?마감/,
     /\b(?:(?:visit(?:ing)?|experience|booking) (?:window|period)|redeem|valid(?: for visits?)?)\b/,
@@ -51,10 +51,13 @@ export const DATE_LABELS = {
   visit: joinPatterns(
     /방문(?!형|자)|체험(?! ?단)|이용(?!권)|일시|행사|내원|내방|참석|관람|투어|픽업|체크 ?인|입실|투숙|숙박(?!권)/,
     /촬영(?!권)|상담|피팅|가봉|시술|수업|클래스|레슨|강습|시식|시음|식사(?!권)|디너(?!의)|(?<!브)런치/,
-    /오[시세셔]|와 ?주|들러|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기로|가야|오십|자리|초[대청]/,
+    /오[시세셔]|와 ?주|들[러르]|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기로|가야|오십|자리|초[대청]/,
     /\b(?:visit\w*|invit\w+|host\w*|join us|have you|see you|com(?:e|ing)(?! your way)|went|going|check-?in|arrival|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
   ),
-  deadline: joinPatterns(/마감|기한|데드라인/, /\b(?:due|deadline|cut-?off)\b/),
+  deadline: joinPatterns(
+    /마감|기한|데드라인/,
+    /\b(?:due|deadline|cut-?off)\b|^(?:and )?no later than/,
+  ),
   publish: joinPatterns(
     /발행|게재(?!료)|게시(?![물글])|업로드|업뎃|송출|공개|올[려리릴]|(?:포스팅|등록) ?(?:지정)?(?:일|날짜)|지정일/,
     /\b(?:publi(?:sh\w*|cation)|upload\w*|live|go(?:es)? up|(?:is|be|put) up|(?:must|should|to) be posted|post(?:ing date| it| on| date))\b/,
@@ -87,14 +90,14 @@ export const SUPERSEDED_BEFORE_PATTERN =
 
 /** Text after a value that is no longer valid. */
 export const SUPERSEDED_AFTER_PATTERN =
-  /^\)?(?:까지)? ?(?:말고|[이가] ?아니|아니[고라]|대신|인 줄|이?[였었](?:는데|지만|으나|던))/;
+  /^\)?(?:까지)? ?(?:말고|아님|(?:\S{1,4} )?취소(?:$|[하되됐됨,])|[이가] ?아니|아니[고라]|대신|인 줄|이?[였었](?:는데|지만|으나|던))/;
 
 /** The whole text between an old value and its replacement. */
 export const REPLACEMENT_GAP_PATTERN = /^\)?(?:까지)? ?(?:→|에서|to) ?~?$/;
 
 export const REVISION_PATTERN = joinPatterns(
-  /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|정정|수정(?=[합했됐되됨]|해 ?드|사항)|오타|그럼/,
-  /로 ?(?:할[게께]|하[겠죠]|하$|다시|해 ?[주드둘]|맞[춰추]|확정|부탁)/,
+  /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|정정|수정(?=[합했됐되됨]|해 ?드|사항)|오타|그럼|^(?:아|앗|헉|oops),? /,
+  /로 ?(?:할[게께]|하[겠죠]|하$|다시|새로|해 ?[주드둘]|맞[춰추]|확정|부탁)/,
   /\b(?:mov(?:e|ed|ing)|push\w*|chang\w+|resched\w+|extend\w*|postpon\w+|instead|meant|correction|make (?:it|that)|works|could we do|raised?|bump\w*|is now)\b/,
 );
 
@@ -107,7 +110,7 @@ export const NEUTRAL_DATE_LABEL_PATTERN =
 
 /** Text before a weekday that does not count from the day of writing. */
 export const UNANCHORED_WEEK_PATTERN =
-  /(?:째 ?주|마지막 ?주?|매주|\b(?:every|each|following)) ?$|(?<![가-힣])그 $/i;
+  /(?:째 ?주|마지막 ?주?|매주|신 주의?(?: 다음)?|\b(?:every|each|following)) ?$|(?<![가-힣])그 $/i;
 
 /** An arrival that is only an estimate is no base for a deadline. */
 export const ESTIMATE_PATTERN =
@@ -119,10 +122,10 @@ export const ON_DAY_AFTER_PATTERN =
 
 /** Text after a date that is a reason or another appointment: "20일은 상견례니까". */
 export const ASIDE_AFTER_PATTERN =
-  /^(?:이?(?:시니|니까|라서?|시라)|(?:[은는]|에는|부터) (?!.*(?:[되돼됩될]|가능|어[때떠]|괜찮|밖에|예약|방문|체험)))/;
+  /^(?:이?(?:시니|니까|라서?|시라)|(?:[은는엔]|에는|부터) (?!.*(?:[되돼됩될]|가능|어[때떠]|괜찮|밖에|예약|방문|체험)))/;
 
 /** Text after a date that is proposed or accepted in a conversation. */
 export const AGREEMENT_AFTER_PATTERN =
-  /^(?:까지)?[은는도]? ?(?:어[때떠떨]|괜찮|좋[아습]|될까|(?:is )?(?:ok|fine|good|works)\b)/i;
+  /^(?:까지)?[은는도]? ?(?:어[때떠떨]|괜찮|좋[아습]|될까|(?:is )?(?:ok|fine|good|works|then)\b)/i;
 
 export const STAY_PATTERN = /\d박|\b(?:\d|one|two|three)[ -]nights?\b/i;
