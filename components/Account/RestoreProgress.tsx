@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import {Bar} from 'react-native-progress';
 import {useLocalizer} from '../../lib/Hooks/useLocalizer';
 import {useTheme} from '../../lib/Hooks/useTheme';
 import type {SyncState} from '../../lib/Services/Sync/syncService';
 import {layout} from '../../styles/layout';
 import {AppText} from '../Common/AppText';
+import {ProgressBar} from '../Wedding/ProgressBar';
 
 interface RestoreProgressProps {
   /** `null` until the first page arrives. */
@@ -21,12 +21,12 @@ export function RestoreProgress({
     <View style={styles.container}>
       {progress ? (
         <>
-          <Bar
-            borderWidth={0}
-            color={colors.primary}
-            progress={progress.receivedCount / progress.totalCount}
-            unfilledColor={colors.border}
-            width={null}
+          <ProgressBar
+            label={t('common.loading')}
+            color="primary"
+            percent={Math.floor(
+              (100 * progress.receivedCount) / progress.totalCount,
+            )}
           />
           <AppText
             aria-live="polite"

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {countRetentionDays} from '../../lib/Domain/Account/deletedRecords';
 import type {DeletedRecord} from '../../lib/Domain/Account/deletedRecords';
 import {useDependencies} from '../../lib/Hooks/useAppServices';
@@ -51,8 +52,14 @@ export function DeletedRecordRow({
           label={t('common.restore')}
           accessibilityLabel={t('settings.deleted.restoreRecord', {title})}
           onPress={restoreRecord}
+          style={styles.button}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the label on one line at 320 points wide and 200% font scale.
+  button: {paddingHorizontal: 8},
+});

@@ -100,7 +100,7 @@ export const account: typeof ko.account = {
   onboarding: {
     title: 'Welcome!',
     intro: 'A name is all you need. You can change everything in Settings.',
-    wedding: "Turn on if you're planning a wedding",
+    wedding: 'For engaged couples',
     digest: 'Morning message (optional)',
     consent: 'I agree to receive the morning message',
     exampleName: 'Hello',

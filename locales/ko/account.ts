@@ -98,7 +98,7 @@ export const account = {
   onboarding: {
     title: '반가워요!',
     intro: '이름만 정하면 바로 시작할 수 있어요.',
-    wedding: '결혼을 준비 중이라면 켜 주세요',
+    wedding: '결혼을 준비 중이라면',
     digest: '카카오톡 아침 알림 (선택)',
     consent: '아침 알림 받기에 동의해요',
     exampleName: '회원',
