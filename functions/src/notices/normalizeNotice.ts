@@ -23,6 +23,7 @@ export function normalizeNotice(text: string): string {
     .replace(ARROW_PATTERN, '→')
     .replace(POINTER_PATTERN, '▸')
     .replace(/[∼〜〰]/g, '~')
+    .replace(/[❌✖]/g, ' X ')
     .replace(EMOJI_PATTERN, ' ')
     .replace(/[‐-―−]/g, '-')
     .replace(/[ㆍ・]/g, '·')

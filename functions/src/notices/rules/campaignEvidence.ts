@@ -79,5 +79,6 @@ export function isCampaign(
   return hasTradeTerm
     ? hasArrangement || hasIntroducedName(sentences)
     : hasPlatform &&
-        (CAMPAIGN_TYPE_PATTERN.test(prose) || campaign.fees.length > 0);
+        (CAMPAIGN_TYPE_PATTERN.test(prose) ||
+          campaign.fees.some(({type}) => type !== 'other'));
 }

@@ -64,6 +64,7 @@ function assignRole(
   const replacesPrevious =
     previous?.isSuperseded &&
     previous.isLabelled &&
+    previous.role !== 'unrelated' &&
     previous.sentence === date.sentence;
   const labelledRole =
     replacesPrevious && date.label?.side !== 'before'

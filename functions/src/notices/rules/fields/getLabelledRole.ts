@@ -40,6 +40,7 @@ function getClause({
 export function isLimit({before, after, value}: LabelledDate): boolean {
   return (
     value.rangeStart !== null ||
+    Boolean(value.parts.isMonthEnd) ||
     LIMIT_BEFORE_PATTERN.test(before) ||
     LIMIT_AFTER_PATTERN.test(after)
   );
@@ -158,6 +159,12 @@ function getUnrelatedRole(date: LabelledDate): DateRole | null {
   const clause = getClause(date);
   if (FEE_LABEL_PATTERN.test(date.clauseBefore)) {
     return 'payment';
+  }
+  if (
+    findTerms(date.clauseAfter, DATE_LABELS)[0]?.value === 'receipt' &&
+    !date.hasNextInClause
+  ) {
+    return getReceiptRole(date);
   }
   if (!isLimit(date)) {
     return date.value.parts.time &&

@@ -80,7 +80,7 @@ function inferAmountRole(
   ) {
     return previousFee.type;
   }
-  return isPaid ||
+  return (isPaid && !clauseAfter.includes('지원')) ||
     (kind !== 'experience' && !previousFee && standsAlone(amount))
     ? 'payment'
     : 'unrelated';

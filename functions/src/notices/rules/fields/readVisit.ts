@@ -35,12 +35,20 @@ function scoreVisit({
  * A page with a period leaves the day to the reader. Its other dates are opening hours
  * and events, unless they are as terse as a note or mention a booking.
  */
-function isBookingNote({value, label, clauseAfter}: AssignedDate): boolean {
+function isBookingNote({
+  value,
+  label,
+  clauseAfter,
+  isLabelled,
+}: AssignedDate): boolean {
   if (label?.value === 'booking' && value.parts.time) {
     return true;
   }
+  const hasOtherSubject = !isLabelled && /[가-힣][이가을를] /.test(clauseAfter);
   return (
-    !isCasualDay(value.parts) && clauseAfter.length <= MAX_NOTE_SUFFIX_LENGTH
+    !isCasualDay(value.parts) &&
+    !hasOtherSubject &&
+    clauseAfter.length <= MAX_NOTE_SUFFIX_LENGTH
   );
 }
 
@@ -101,7 +109,10 @@ function findVisitTime(
     .filter(
       time => time.sentenceIndex >= visit.sentenceIndex && isVisitTime(time),
     );
-  const correctedTime = laterTimes.findLast(time => time.isRevision);
+  const correctedTime = laterTimes.findLast(
+    time =>
+      time.isRevision || /^에 (?:와|오[세시]|[뵈뵐뵙봬])/.test(time.after),
+  );
   const nearbyTime = laterTimes.find(
     time =>
       time.sentenceIndex - visit.sentenceIndex <= MAX_TIME_DISTANCE_SENTENCES,

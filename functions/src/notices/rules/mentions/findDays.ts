@@ -133,7 +133,7 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     ([, word]) => ({dayOffset: word === '금' ? 0 : 1}),
   ],
   [
-    /(?:이번|금|다음|담|차) ?주(?: ?주?말)? ?(?=까지|안에|안으로|내로|중으로)|\bend of (?:the |this |next )?week/i,
+    /(?:이번|금|다음|담|차) ?주(?: ?주?말)? ?(?=까지|안에|안으로|내로)|\bend of (?:the |this |next )?week/i,
     ([text]) => ({weekOffset: getPeriodOffset(text), weekday: 0}),
   ],
   [

@@ -15,7 +15,7 @@ export const AMOUNT_LABELS = {
   ),
   other: joinPatterns(
     /(?:교통|유류|주유|주차|거마|소품|재료|편집|활용|출장|택시|촬영|이동|숙박|의상) ?(?:지원)?비|(?<![가-힣])차비|기름값|지원금(?!액)|활용료|보너스|인센티브/,
-    /\b(?:(?:transport\w*|travel|fuel|taxi|cab|gas|props?|usage)(?: fee)?|allowance|stipend|bonus)\b/,
+    /\b(?:(?:transport\w*|travel|fuel|taxi|cab|gas|fare|props?|usage)(?: fee)?|allowance|stipend|bonus)\b/,
   ),
   /** A fee whose type follows from the kind of campaign. */
   payment: joinPatterns(
@@ -36,7 +36,7 @@ export type AmountLabel = keyof typeof AMOUNT_LABELS;
 
 /** Text right after an amount that is handed to the reader. */
 export const PAYING_VERB_PATTERN =
-  /^(?:[은는을를도] | )?(?:(?:별도|따로|추가|함께|같이|얹어|현금으)로? )?(?:드[려리릴립]|지급|입금|정산|송금|챙겨|보내)/;
+  /^(?:[은는을를도] | )?(?:(?:별도|따로|추가|함께|같이|얹어|현금으)로? )?(?:드[려리릴립]|지급|지원|입금|정산|송금|챙겨|보내)/;
 
 /** A clause about money that the reader pays. */
 export const READER_PAYS_PATTERN =

@@ -80,7 +80,7 @@ export const NO_WORK_PATTERN = joinPatterns(
 
 /** Words with which a business addresses the reader directly. */
 export const OFFER_PATTERN =
-  /저희|드릴게요|드리고 싶|드리려|\b(?:we|our|us)\b/i;
+  /저희|(?:드릴|둘)게요|드리고 싶|드리려|\b(?:we|our|us)\b/i;
 
 export const REVIEW_PERIOD_PATTERN =
   /(?:리뷰|후기|콘텐츠|포스팅) ?(?:등록|작성)? ?(?:기간|마감|기한)|\breview (?:period|deadline|due)/i;

@@ -21,7 +21,7 @@ export const DATE_LABELS = {
     /발송|출고|배송(?! ?(?:형|체험|완료|받|캠페인|[)\]]))|택배|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈|샘플/,
     /할인|세일|특가|프로모션|이벤트|쿠폰|판매|예매|구매(?! ?(?:평|후기|리뷰))|주문|결제|(?:행사|축제|전시|활용|운영) ?기간|영업/,
     /출시|런칭|론칭|오픈|개장|개막|개강|열[리립려](?!는 $)|진행되는|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실/,
-    /올리신|올려 ?주신|쓰신|작성하신|연락(?! ?드)/,
+    /올리신|올려 ?주신|쓰신|작성하신|연락(?! ?드[려립])|까지 연락/,
     /\b(?:appl(?:y|ications?)|rsvp|reply|respond|confirm by|let (?:us|me) know|sign(?:ed)?|invoices?|insights?|feedback|cancel\w*)\b/,
     /\b(?:ship\w*|dispatch\w*|warehouse|courier|(?:goes|went) out|mail(?:ed|ing)|sending|eta|returns?(?! we))\b/,
     /\b(?:launch\w*|sale|discount|code|expires?|opens?|runs|check-?out|departure|message us|away|your \w+ from)\b/,
@@ -82,7 +82,7 @@ export const LIMIT_BEFORE_PATTERN =
   /(?:(?<![가-힣~])~|~(?! )|늦어도|\b(?:(?<!(?:come|stop|drop|swing|pop) )by|before|until|till|through|up to|no later than)\b:?(?: the)?) ?$/i;
 
 export const LIMIT_AFTER_PATTERN =
-  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|이전|중으로|넘기|[이가] 지나면|at the latest)/;
+  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|이전|넘기|[이가] 지나면|at the latest)/;
 
 /** Text before a value that is no longer valid. */
 export const SUPERSEDED_BEFORE_PATTERN =
@@ -90,7 +90,7 @@ export const SUPERSEDED_BEFORE_PATTERN =
 
 /** Text after a value that is no longer valid. */
 export const SUPERSEDED_AFTER_PATTERN =
-  /^\)?(?:까지)? ?(?:말고|아님|(?:\S{1,4} )?취소(?:$|[하되됐됨,])|[이가] ?아니|아니[고라]|대신|인 줄|이?[였었](?:는데|지만|으나|던))/;
+  /^\)?(?:까지)? ?(?:말고|아님|X\b|(?:\S{1,4} )?취소(?:$|[하되됐됨,])|[이가] ?아니|아니[고라]|대신|인 줄|이?[였었](?:는데|지만|으나|던))/;
 
 /** The whole text between an old value and its replacement. */
 export const REPLACEMENT_GAP_PATTERN = /^\)?(?:까지)? ?(?:→|에서|to) ?~?$/;

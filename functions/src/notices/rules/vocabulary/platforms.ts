@@ -34,4 +34,4 @@ export const UNREQUESTED_PLATFORM_PATTERN = joinPatterns(
 );
 
 export const REPLACED_PLATFORM_PATTERN =
-  /^(?:[은는이가] ?| )?(?:말고|대신|아니|제외|빼고|보고 |X\b)/;
+  /^(?:[은는이가] ?| )?(?:말고|대신|아니|제외|빼고|보고 |X\b|DM|디엠)/;
