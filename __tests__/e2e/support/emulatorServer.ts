@@ -68,8 +68,9 @@ export async function waitForPhoneCode(phone) {
   return findPhoneCode(phone);
 }
 
-/** `profile: null` starts at onboarding. A `profile.phone` is verified. */
+/** `profile: null` starts at onboarding. `phone`, an E.164 number, is verified. */
 export async function createAccount({
+  phone = null,
   profile = buildProfile({language: 'ko'}),
   campaigns = [],
   weddingItems = [],
@@ -78,7 +79,6 @@ export async function createAccount({
     {email: `${randomUUID()}@example.com`, password: 'e2e-password'},
     {profile, campaigns, weddingItems},
   );
-  const phone = profile?.phone;
   if (phone) {
     await account.api.requestPhoneCode({phone});
     const code = await waitForPhoneCode(phone);
