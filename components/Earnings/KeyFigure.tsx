@@ -25,7 +25,8 @@ export function KeyFigure({
       </AppText>
       <AppText
         variant={amount.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-        maxFontSizeMultiplier={1.4}>
+        adjustsFontSizeToFit
+        numberOfLines={1}>
         {amount}
       </AppText>
       {caption ? (

@@ -102,17 +102,21 @@ export function listCampaignColumns(t: Translator): Column<Campaign>[] {
   ];
 }
 
+function defineTitleColumn(t: Translator): Column<{campaign: Campaign}> {
+  return defineColumn(
+    t('campaign.field.title'),
+    'text',
+    row => row.campaign.title,
+    TITLE_WIDTH,
+  );
+}
+
 export function listProgressColumns(
   t: Translator,
   timezone: string,
 ): Column<ProgressEntry>[] {
   return [
-    defineColumn(
-      t('campaign.field.title'),
-      'text',
-      row => row.campaign.title,
-      TITLE_WIDTH,
-    ),
+    defineTitleColumn(t),
     defineColumn(
       t('campaign.field.kind'),
       'text',
@@ -152,12 +156,7 @@ export function listProgressColumns(
 
 export function listSettlementColumns(t: Translator): Column<PaymentEntry>[] {
   return [
-    defineColumn(
-      t('campaign.field.title'),
-      'text',
-      row => row.campaign.title,
-      TITLE_WIDTH,
-    ),
+    defineTitleColumn(t),
     defineColumn(
       t('campaign.field.brand'),
       'text',
