@@ -1,4 +1,5 @@
 import {analyseNotice} from '../../../functions/src/notices/analyseNotice';
+import {UNSTATED_DATE_PARTS} from '../../../functions/src/notices/noticeExtractor';
 import {ruleExtractor} from '../../../functions/src/notices/rules/ruleExtractor';
 
 /** A Monday. */
@@ -16,19 +17,7 @@ export async function readOnlyDraft(text, today = TODAY) {
 }
 
 export function buildStatedDate(overrides) {
-  return {
-    year: null,
-    month: null,
-    day: null,
-    weekday: null,
-    isMonthEnd: false,
-    monthOffset: null,
-    weekOffset: null,
-    dayOffset: null,
-    time: null,
-    writtenOn: null,
-    ...overrides,
-  };
+  return {...UNSTATED_DATE_PARTS, ...overrides};
 }
 
 export function buildStatedCampaign(overrides = {}) {

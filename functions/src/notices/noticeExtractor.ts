@@ -92,6 +92,19 @@ export type StatedFee = typeof statedFeeSchema.infer;
 /** What a notice says about one campaign, before any date arithmetic. */
 export type StatedCampaign = typeof statedCampaignSchema.infer;
 
+export const UNSTATED_DATE_PARTS: Omit<StatedDate, 'quote'> = {
+  year: null,
+  month: null,
+  day: null,
+  weekday: null,
+  isMonthEnd: false,
+  monthOffset: null,
+  weekOffset: null,
+  dayOffset: null,
+  time: null,
+  writtenOn: null,
+};
+
 export interface NoticeExtractor {
   /** `text` is the result of `normalizeNotice`. Campaigns are in text order. */
   extractCampaigns(text: string): Promise<StatedCampaign[]>;

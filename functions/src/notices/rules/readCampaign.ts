@@ -77,7 +77,7 @@ function reassignArticleDates(assignedDates: AssignedDate[]): AssignedDate[] {
   );
 }
 
-/** A direct offer often names no kind, whereas campaign sites do and the reader's own notes are mostly about them. */
+/** For a text that names no kind: a direct offer is a sponsorship. */
 function inferKind(
   sentences: ParsedSentence[],
   dates: AssignedDate[],
@@ -103,7 +103,7 @@ export function readCampaign(
   const assignedDates = assignDateRoles(sentences);
   const isArticle = (readKind(prose, false) ?? sharedKind) === 'articlePublish';
   const dates = isArticle ? reassignArticleDates(assignedDates) : assignedDates;
-  const statedVisit = selectVisit(dates, 1);
+  const statedVisit = selectVisit(dates, {acceptsBareDate: false});
   const hasVisit = statedVisit !== null;
   const kind =
     readKind(prose, hasVisit) ??
@@ -111,7 +111,7 @@ export function readCampaign(
     inferKind(sentences, dates, hasVisit);
   const visit =
     statedVisit ??
-    (acceptsBareVisit(sentences, kind) ? selectVisit(dates, 0) : null);
+    selectVisit(dates, {acceptsBareDate: acceptsBareVisit(sentences, kind)});
   const window = selectDate(dates, 'window');
   const details = readDetails(sentences);
   const isVisited =

@@ -12,6 +12,7 @@ import type {ParsedSentence} from './mentions/findMentions';
 import {readCampaign} from './readCampaign';
 import {
   CAMPAIGN_COUNT_PATTERN,
+  CAMPAIGN_FIELD_PATTERN,
   CAMPAIGN_TYPE_PATTERN,
   ORDINAL_PATTERN,
   SHARED_SENTENCE_PATTERN,
@@ -40,7 +41,7 @@ const MARKED_START_TESTS: StartTest[] = [
   ({opens}) => opens === 'tableRow',
   ({opens}) => opens === 'numberedItem',
   ({text}) => ORDINAL_PATTERN.test(text),
-  ({text}) => /^(?:캠페인|업체|매장|건)명? ?:/.test(text),
+  ({text}) => CAMPAIGN_FIELD_PATTERN.test(text),
   sentence =>
     sentence.opens !== null &&
     /^[[<【]/.test(sentence.text) &&

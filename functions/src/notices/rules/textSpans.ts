@@ -15,7 +15,7 @@ export type TokenRule<Value> = [
 ];
 
 /** Replaces text that an earlier step has read, so that indexes stay valid. */
-export const MASK = '\ufffc';
+const MASK = '\ufffc';
 
 export function joinPatterns(...patterns: RegExp[]): RegExp {
   return new RegExp(patterns.map(pattern => pattern.source).join('|'), 'i');

@@ -1,3 +1,4 @@
+import {UNSTATED_DATE_PARTS} from '../../noticeExtractor';
 import type {StatedDate} from '../../noticeExtractor';
 import {isCalendarDay} from '../mentions/findDays';
 import type {DateParts} from '../mentions/findDays';
@@ -5,7 +6,11 @@ import {findLabels, quoteWithLabel} from '../mentions/findLabels';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {findTerms} from '../textSpans';
 import {CAMPAIGN_TYPE_PATTERN} from '../vocabulary/campaigns';
-import {DATE_LABELS, LIMIT_AFTER_PATTERN} from '../vocabulary/dates';
+import {
+  DATE_LABELS,
+  LIMIT_AFTER_PATTERN,
+  MIDNIGHT_AFTER_PATTERN,
+} from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
 import {getLabelledRole, isCasualDay, isLimit} from './getLabelledRole';
 import type {DateRole, LabelledDate} from './getLabelledRole';
@@ -45,7 +50,7 @@ function inferRole(date: LabelledDate, topic: DateRole | null): DateRole {
   const followsContent =
     findTerms(date.before, DATE_LABELS).at(-1)?.value === 'content' &&
     !CAMPAIGN_TYPE_PATTERN.test(date.before);
-  return followsContent || /^ ?(?:자정|midnight)/.test(date.after)
+  return followsContent || MIDNIGHT_AFTER_PATTERN.test(date.after)
     ? 'deadline'
     : 'visit';
 }
@@ -109,15 +114,7 @@ export function toStatedDate(
   parts: DateParts = date.value.parts,
 ): StatedDate {
   return {
-    year: null,
-    month: null,
-    day: null,
-    weekday: null,
-    isMonthEnd: false,
-    monthOffset: null,
-    weekOffset: null,
-    dayOffset: null,
-    time: null,
+    ...UNSTATED_DATE_PARTS,
     ...parts,
     writtenOn: date.sentence.writtenOn,
     quote: quoteDate(date),

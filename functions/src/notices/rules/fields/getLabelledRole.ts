@@ -6,13 +6,16 @@ import {findTerms, joinPatterns} from '../textSpans';
 import {AMOUNT_LABELS} from '../vocabulary/amounts';
 import {DELIVERY_PATTERN} from '../vocabulary/campaigns';
 import {
+  CHOICE_OF_DAY_PATTERN,
   DATE_EXCLUSION_PATTERN,
   DATE_LABELS,
+  DESCRIPTIVE_CONTENT_AFTER_PATTERN,
   ESTIMATE_PATTERN,
   LIMIT_AFTER_PATTERN,
   LIMIT_BEFORE_PATTERN,
   ON_DAY_AFTER_PATTERN,
   STAY_PATTERN,
+  SUBJECT_GAP_PATTERN,
   UNANCHORED_WEEK_PATTERN,
 } from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
@@ -55,23 +58,38 @@ export function isCasualDay(parts: DateParts): boolean {
   );
 }
 
-function isExcluded(date: LabelledDate): boolean {
-  const {value, label, clauseBefore, clauseAfter} = date;
-  const isWeekdayRange = value.rangeStart !== null && isCasualDay(value.parts);
-  // A remark in parentheses is about another day: "3/9 ~ 3/21 (월요일 휴무)".
-  const ownClause = `${label?.side === 'heading' ? date.sentence.heading : ''} ${clauseBefore.split(')').at(-1)} ${clauseAfter.split(/[(※*]/)[0]}`;
+/** True for "월~금", "둘째 주 금요일" and the "어제" of a passing remark. */
+function namesNoScheduledDay({
+  value,
+  label,
+  clauseBefore,
+}: LabelledDate): boolean {
+  const {parts, rangeStart} = value;
+  const isWeekdayRange = rangeStart !== null && isCasualDay(parts);
   const isUnanchored =
-    !isCalendarDay(value.parts) && UNANCHORED_WEEK_PATTERN.test(clauseBefore);
+    !isCalendarDay(parts) && UNANCHORED_WEEK_PATTERN.test(clauseBefore);
   const isPastRemark =
-    (value.parts.dayOffset ?? 0) < 0 &&
+    (parts.dayOffset ?? 0) < 0 &&
     label?.value !== 'receipt' &&
     label?.value !== 'visit';
-  return (
-    isWeekdayRange ||
-    isUnanchored ||
-    isPastRemark ||
-    DATE_EXCLUSION_PATTERN.test(ownClause)
-  );
+  return isWeekdayRange || isUnanchored || isPastRemark;
+}
+
+function hasExclusion({
+  label,
+  sentence,
+  clauseBefore,
+  clauseAfter,
+}: LabelledDate): boolean {
+  const heading = label?.side === 'heading' ? sentence.heading : '';
+  // A remark in parentheses is about another day: "3/9 ~ 3/21 (월요일 휴무)".
+  const textBefore = clauseBefore.split(')').at(-1);
+  const [textAfter] = clauseAfter.split(/[(※*]/);
+  return DATE_EXCLUSION_PATTERN.test(`${heading} ${textBefore} ${textAfter}`);
+}
+
+function getLabelAfter({clauseAfter}: LabelledDate): DateLabel | undefined {
+  return findTerms(clauseAfter, DATE_LABELS)[0]?.value;
 }
 
 export function isStatedAsDeadline(date: LabelledDate): boolean {
@@ -102,7 +120,8 @@ function getPostingRole(date: LabelledDate): DateRole | null {
   }
   if (
     label?.side === 'before' &&
-    findTerms(clauseAfter, DATE_LABELS)[0]?.value === 'visit'
+    !date.hasNextInClause &&
+    getLabelAfter(date) === 'visit'
   ) {
     return 'visit';
   }
@@ -112,7 +131,7 @@ function getPostingRole(date: LabelledDate): DateRole | null {
   const isBareDay =
     !value.parts.time &&
     !isCasualDay(value.parts) &&
-    !/체험단|^ ?\S+(?:에|에서|의) /.test(clauseAfter);
+    !DESCRIPTIVE_CONTENT_AFTER_PATTERN.test(clauseAfter);
   return label?.isAdjacent && (label.side !== 'after' || isBareDay)
     ? 'deadline'
     : null;
@@ -124,7 +143,7 @@ function limitsPosting(date: LabelledDate): boolean {
   const labelGap = sentence.text.slice(label?.end, start);
   const isLabelTheSubject =
     label?.side !== 'after' &&
-    /^[일은는이가 :|▸~\t]*$/.test(labelGap) &&
+    SUBJECT_GAP_PATTERN.test(labelGap) &&
     !/고 $/.test(clauseBefore);
   const clause = getClause(date).replace(/\S* ?체험단/g, '');
   return isLimit(date) && !isLabelTheSubject && POSTING_PATTERN.test(clause);
@@ -160,10 +179,7 @@ function getUnrelatedRole(date: LabelledDate): DateRole | null {
   if (FEE_LABEL_PATTERN.test(date.clauseBefore)) {
     return 'payment';
   }
-  if (
-    findTerms(date.clauseAfter, DATE_LABELS)[0]?.value === 'receipt' &&
-    !date.hasNextInClause
-  ) {
+  if (getLabelAfter(date) === 'receipt' && !date.hasNextInClause) {
     return getReceiptRole(date);
   }
   if (!isLimit(date)) {
@@ -198,12 +214,13 @@ function isStay({value, label, before, clauseAfter}: LabelledDate): boolean {
     value.rangeStart !== null &&
     label?.value !== 'window' &&
     STAY_PATTERN.test(context) &&
-    !/중|사이|\b(?:any|between)\b/.test(context)
+    !CHOICE_OF_DAY_PATTERN.test(context)
   );
 }
 
+/** Returns `null` when the words around the date do not decide its role. */
 export function getLabelledRole(date: LabelledDate): DateRole | null {
-  if (isExcluded(date)) {
+  if (namesNoScheduledDay(date) || hasExclusion(date)) {
     return 'unrelated';
   }
   if (isStay(date)) {

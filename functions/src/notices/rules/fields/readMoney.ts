@@ -14,16 +14,19 @@ import type {ParsedSentence} from '../mentions/findMentions';
 import {
   AMOUNT_END_PATTERN,
   AMOUNT_LABELS,
+  EXPENSE_AFTER_PATTERN,
   EXPENSE_NAME_PATTERN,
   GOODS_SUFFIX_PATTERN,
   NET_AMOUNT_PATTERN,
   NO_WITHHOLDING_PATTERN,
   PAYING_VERB_PATTERN,
+  PRICE_INTRODUCTION_PATTERN,
   READER_PAYS_PATTERN,
   WITHHOLDING_PATTERN,
 } from '../vocabulary/amounts';
 import type {AmountLabel} from '../vocabulary/amounts';
 import {findNames} from './findNames';
+import {findPlatformNames} from './readPlatforms';
 
 type LabelledAmount = LabelledMention<number, AmountLabel>;
 
@@ -38,7 +41,7 @@ function standsAlone({clauseBefore, after}: LabelledAmount): boolean {
   const lastWord = clauseBefore.trimEnd().split(' ').at(-1) ?? '';
   return (
     AMOUNT_END_PATTERN.test(after) &&
-    !/\($|^(?:is|are|at|for)$/.test(lastWord) &&
+    !PRICE_INTRODUCTION_PATTERN.test(lastWord) &&
     findNames(lastWord).length === 0
   );
 }
@@ -66,7 +69,7 @@ function inferAmountRole(
   const isPaid = PAYING_VERB_PATTERN.test(clauseAfter);
   const isExpense =
     EXPENSE_NAME_PATTERN.test(clauseBefore) ||
-    /^ (?:for|towards?) (?!the |an? |one |two )/.test(clauseAfter);
+    EXPENSE_AFTER_PATTERN.test(clauseAfter);
   if (isExpense) {
     const isListedWithFee =
       previousFee !== null &&
@@ -126,12 +129,31 @@ function toBenefitValue({
   };
 }
 
-/** A later fee with the same key replaces the earlier one. Each named allowance has its own key. */
-function getFeeKey({type, label, sentence, clauseBefore}: AssignedFee): string {
-  if (type !== 'other') {
-    return type;
+/** Tells apart fees of one type: allowances by their name, and others by their platform. */
+function getFeeName({
+  type,
+  label,
+  sentence,
+  clauseBefore,
+}: AssignedFee): string {
+  if (type === 'other') {
+    return label ? sentence.text.slice(label.start, label.end) : clauseBefore;
   }
-  return label ? sentence.text.slice(label.start, label.end) : clauseBefore;
+  return findPlatformNames(clauseBefore).at(-1) ?? '';
+}
+
+/** A fee that is repeated or corrected replaces its earlier statement. */
+function selectCurrentFees(fees: AssignedFee[]): AssignedFee[] {
+  const currentFees = new Map<string, AssignedFee>();
+  const latestNames = new Map<PaymentType, string>();
+  for (const fee of fees.filter(({isSuperseded}) => !isSuperseded)) {
+    const ownName = getFeeName(fee);
+    const latestName = latestNames.get(fee.type) ?? ownName;
+    const name = ownName === '' || latestName === '' ? latestName : ownName;
+    latestNames.set(fee.type, name);
+    currentFees.set(`${fee.type} ${name}`, fee);
+  }
+  return [...currentFees.values()];
 }
 
 export function readMoney(
@@ -162,11 +184,8 @@ export function readMoney(
   const prose = joinProse(sentences);
   const hasWithholding =
     WITHHOLDING_PATTERN.test(prose) && !NO_WITHHOLDING_PATTERN.test(prose);
-  const currentFees = new Map(
-    fees.filter(fee => !fee.isSuperseded).map(fee => [getFeeKey(fee), fee]),
-  );
   return {
-    fees: [...currentFees.values()].map(fee => ({
+    fees: selectCurrentFees(fees).map(fee => ({
       type: fee.type,
       amountKrw: fee.value,
       hasWithholding,

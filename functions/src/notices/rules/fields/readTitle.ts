@@ -9,7 +9,7 @@ import {
 } from '../vocabulary/names';
 import {findNames} from './findNames';
 
-export interface TitleCandidate {
+interface TitleCandidate {
   name: string;
   score: number;
 }

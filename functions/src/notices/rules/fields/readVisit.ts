@@ -4,6 +4,7 @@ import type {DateParts} from '../mentions/findDays';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
 import {findTimes} from '../mentions/findTimes';
 import {
+  ARRIVAL_REQUEST_AFTER_PATTERN,
   ASIDE_AFTER_PATTERN,
   NEUTRAL_DATE_LABEL_PATTERN,
   NON_VISIT_TIME_PATTERN,
@@ -55,7 +56,7 @@ function isBookingNote({
 /** Of equally likely dates the last wins, because a conversation ends on the agreed one. */
 export function selectVisit(
   dates: AssignedDate[],
-  minScore: number,
+  {acceptsBareDate}: {acceptsBareDate: boolean},
 ): AssignedDate | null {
   const hasPeriod = dates.some(
     ({role, value}) =>
@@ -63,7 +64,7 @@ export function selectVisit(
   );
   const candidates = filterDates(dates, 'visit').filter(
     date =>
-      scoreVisit(date) >= minScore &&
+      (acceptsBareDate || scoreVisit(date) > 0) &&
       !ASIDE_AFTER_PATTERN.test(date.after) &&
       (!hasPeriod || isBookingNote(date)),
   );
@@ -110,8 +111,7 @@ function findVisitTime(
       time => time.sentenceIndex >= visit.sentenceIndex && isVisitTime(time),
     );
   const correctedTime = laterTimes.findLast(
-    time =>
-      time.isRevision || /^에 (?:와|오[세시]|[뵈뵐뵙봬])/.test(time.after),
+    time => time.isRevision || ARRIVAL_REQUEST_AFTER_PATTERN.test(time.after),
   );
   const nearbyTime = laterTimes.find(
     time =>

@@ -19,6 +19,13 @@ const TRAILING_GAP_PATTERN =
   /^(?:[^가-힣a-z\d]|까지|당일|으?로|[에은는만의]|\b(?:for|as|an?|in)\b){0,6}$/i;
 const MAX_QUOTE_LENGTH = 40;
 
+function shiftToken<Value>(
+  {start, end, value}: Token<Value>,
+  offset: number,
+): Token<Value> {
+  return {start: start + offset, end: end + offset, value};
+}
+
 function findLabelBefore<Meaning extends string>(
   mention: Mention<unknown>,
   context: string,
@@ -28,9 +35,7 @@ function findLabelBefore<Meaning extends string>(
   const contextStart = mention.start - context.length;
   return term
     ? {
-        value: term.value,
-        start: contextStart + term.start,
-        end: contextStart + term.end,
+        ...shiftToken(term, contextStart),
         side: 'before',
         isAdjacent: LEADING_GAP_PATTERN.test(context.slice(term.end)),
       }
@@ -44,9 +49,7 @@ function findLabelAfter<Meaning extends string>(
   const [term] = findTerms(clauseAfter, vocabulary);
   return term
     ? {
-        value: term.value,
-        start: end + term.start,
-        end: end + term.end,
+        ...shiftToken(term, end),
         side: 'after',
         isAdjacent: TRAILING_GAP_PATTERN.test(clauseAfter.slice(0, term.start)),
       }

@@ -63,3 +63,10 @@ export const EXPENSE_NAME_PATTERN =
 /** Text after an amount that qualifies no noun. */
 export const AMOUNT_END_PATTERN =
   /^(?:입니다|이에요|이요)?(?:[.,!]|$| \/ )|^ for the (?:post|reel|collab)/;
+
+/** The word before a price: "세트(", "is". */
+export const PRICE_INTRODUCTION_PATTERN = /\($|^(?:is|are|at|for)$/;
+
+/** Matches " for parking" and not " for the post". */
+export const EXPENSE_AFTER_PATTERN =
+  /^ (?:for|towards?) (?!the |an? |one |two )/;

@@ -84,3 +84,5 @@ export const OFFER_PATTERN =
 
 export const REVIEW_PERIOD_PATTERN =
   /(?:리뷰|후기|콘텐츠|포스팅) ?(?:등록|작성)? ?(?:기간|마감|기한)|\breview (?:period|deadline|due)/i;
+
+export const CAMPAIGN_FIELD_PATTERN = /^(?:캠페인|업체|매장|건)명? ?:/;

@@ -129,3 +129,16 @@ export const AGREEMENT_AFTER_PATTERN =
   /^(?:까지)?[은는도]? ?(?:어[때떠떨]|괜찮|좋[아습]|될까|(?:is )?(?:ok|fine|good|works|then)\b)/i;
 
 export const STAY_PATTERN = /\d박|\b(?:\d|one|two|three)[ -]nights?\b/i;
+
+export const MIDNIGHT_AFTER_PATTERN = /^ ?(?:자정|midnight)/;
+
+/** Text after a date whose content word asks for no post: "블로그 체험단", "글에 나온". */
+export const DESCRIPTIVE_CONTENT_AFTER_PATTERN = /체험단|^ ?\S+(?:에|에서|의) /;
+
+/** The text between a label and its date in "방문은 5/20" and "방문일: 5/20". */
+export const SUBJECT_GAP_PATTERN = /^[일은는이가 :|▸~\t]*$/;
+
+export const CHOICE_OF_DAY_PATTERN = /중|사이|\b(?:any|between)\b/;
+
+/** Text after the time in "7시 반에 와주세요". */
+export const ARRIVAL_REQUEST_AFTER_PATTERN = /^에 (?:와|오[세시]|[뵈뵐뵙봬])/;
