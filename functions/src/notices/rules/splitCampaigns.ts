@@ -169,13 +169,23 @@ function areSeparateCampaigns(campaigns: StatedCampaign[]): boolean {
   return nameCount >= 2 && Math.max(postingCount, visitCount) >= 2;
 }
 
-/** True when the campaigns fill most of the text, each starts with its name, and none corrects another. */
+/**
+ * True when the campaigns are described alike, fill most of the text and start
+ * with their names, and none corrects another.
+ */
 function isCompactList(
   listed: ListedCampaign[],
   sentenceCount: number,
 ): boolean {
   const sentences = listed.flatMap(({section}) => section);
+  const describedCount = listed.filter(
+    ({campaign, section}) =>
+      campaign.reviewTargets.length > 0 ||
+      campaign.visitAt !== null ||
+      CAMPAIGN_TYPE_PATTERN.test(joinProse(section)),
+  ).length;
   return (
+    (describedCount === 0 || describedCount === listed.length) &&
     sentences.length * 2 >= sentenceCount &&
     listed.every(({campaign, section}) =>
       section[0].text.includes(campaign.title.split(' ')[0]),

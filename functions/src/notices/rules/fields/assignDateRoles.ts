@@ -10,6 +10,7 @@ import {
   DATE_LABELS,
   LIMIT_AFTER_PATTERN,
   MIDNIGHT_AFTER_PATTERN,
+  ON_DAY_AFTER_PATTERN,
 } from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
 import {getLabelledRole, isCasualDay, isLimit} from './getLabelledRole';
@@ -49,7 +50,8 @@ function inferRole(date: LabelledDate, topic: DateRole | null): DateRole {
   }
   const followsContent =
     findTerms(date.before, DATE_LABELS).at(-1)?.value === 'content' &&
-    !CAMPAIGN_TYPE_PATTERN.test(date.before);
+    !CAMPAIGN_TYPE_PATTERN.test(date.before) &&
+    !ON_DAY_AFTER_PATTERN.test(date.after);
   return followsContent || MIDNIGHT_AFTER_PATTERN.test(date.after)
     ? 'deadline'
     : 'visit';
@@ -69,7 +71,7 @@ function assignRole(
   const replacesPrevious =
     previous?.isSuperseded &&
     previous.isLabelled &&
-    previous.role !== 'unrelated' &&
+    previous.label?.side !== 'after' &&
     previous.sentence === date.sentence;
   const labelledRole =
     replacesPrevious && date.label?.side !== 'before'

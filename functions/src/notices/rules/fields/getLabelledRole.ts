@@ -11,9 +11,12 @@ import {
   DATE_LABELS,
   DESCRIPTIVE_CONTENT_AFTER_PATTERN,
   ESTIMATE_PATTERN,
+  GENERIC_SUBMISSION_PATTERN,
   LIMIT_AFTER_PATTERN,
   LIMIT_BEFORE_PATTERN,
   ON_DAY_AFTER_PATTERN,
+  POST_TOPIC_PATTERN,
+  REPORTED_SPEECH_PATTERN,
   STAY_PATTERN,
   SUBJECT_GAP_PATTERN,
   UNANCHORED_WEEK_PATTERN,
@@ -82,9 +85,9 @@ function hasExclusion({
   clauseAfter,
 }: LabelledDate): boolean {
   const heading = label?.side === 'heading' ? sentence.heading : '';
-  // A remark in parentheses is about another day: "3/9 ~ 3/21 (월요일 휴무)".
+  // A remark in parentheses, or about what follows, concerns another day: "3/9 ~ 3/21 (월요일 휴무)".
   const textBefore = clauseBefore.split(')').at(-1);
-  const [textAfter] = clauseAfter.split(/[(※*]/);
+  const [textAfter] = clauseAfter.split(/[(※*]|(?<!오)후 |뒤 /);
   return DATE_EXCLUSION_PATTERN.test(`${heading} ${textBefore} ${textAfter}`);
 }
 
@@ -113,10 +116,19 @@ function isPublishDay(date: LabelledDate): boolean {
   );
 }
 
+/** True for "동의서는 5/6까지 작성": something is submitted, and it is not the post. */
+function isOtherSubmission(date: LabelledDate): boolean {
+  const clause = getClause(date).replace(GENERIC_SUBMISSION_PATTERN, '');
+  return (
+    /[가-힣]{2}(?<!기간|기한|마감|날짜)[은는] /.test(clause) &&
+    !POSTING_PATTERN.test(clause)
+  );
+}
+
 function getPostingRole(date: LabelledDate): DateRole | null {
   const {label, value, clauseAfter} = date;
   if (isStatedAsDeadline(date)) {
-    return 'deadline';
+    return isOtherSubmission(date) ? 'unrelated' : 'deadline';
   }
   if (
     label?.side === 'before' &&
@@ -184,13 +196,18 @@ function getUnrelatedRole(date: LabelledDate): DateRole | null {
   }
   if (!isLimit(date)) {
     return date.value.parts.time &&
-      DATE_LABELS.visit.test(clause) &&
+      DATE_LABELS.visit.test(clause + date.after) &&
       !DELIVERY_PATTERN.test(clause)
       ? 'visit'
       : 'unrelated';
   }
+  if (POST_TOPIC_PATTERN.test(date.clauseBefore)) {
+    return 'deadline';
+  }
   const isPostingClause =
-    DATE_LABELS.content.test(clause) && DATE_LABELS.publish.test(clause);
+    POSTING_PATTERN.test(date.clauseAfter) &&
+    !date.hasNextInClause &&
+    !REPORTED_SPEECH_PATTERN.test(date.clauseAfter);
   return isPostingClause && !date.label?.isAdjacent ? null : 'unrelated';
 }
 
@@ -205,6 +222,18 @@ function getReceiptRole(date: LabelledDate): DateRole {
   return isLimit(date) || ESTIMATE_PATTERN.test(getClause(date))
     ? 'unrelated'
     : 'receipt';
+}
+
+/** True for "5/31까지 행사한다고 적어주세요", where the date is part of what to write. */
+function isReportedLimit(date: LabelledDate): boolean {
+  const {label, clauseAfter} = date;
+  const hasDistantLabel =
+    label?.side === 'after' && !label.isAdjacent && label.value !== 'unrelated';
+  return (
+    hasDistantLabel &&
+    isLimit(date) &&
+    REPORTED_SPEECH_PATTERN.test(clauseAfter)
+  );
 }
 
 /** True for "7/27~7/28 1박", and false for "7/1~7/31 중 1박". */
@@ -222,6 +251,9 @@ function isStay({value, label, before, clauseAfter}: LabelledDate): boolean {
 export function getLabelledRole(date: LabelledDate): DateRole | null {
   if (namesNoScheduledDay(date) || hasExclusion(date)) {
     return 'unrelated';
+  }
+  if (isReportedLimit(date)) {
+    return null;
   }
   if (isStay(date)) {
     return 'visit';

@@ -11,6 +11,7 @@ import {findLabels, quoteWithLabel} from '../mentions/findLabels';
 import type {LabelledMention} from '../mentions/findLabels';
 import {joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
+import {hasHangul} from '../textSpans';
 import {
   AMOUNT_END_PATTERN,
   AMOUNT_LABELS,
@@ -54,10 +55,8 @@ function isPaidByReader({
 }: LabelledAmount): boolean {
   const isNamedFee =
     label?.value === 'articleFee' || label?.value === 'sponsorFee';
-  const context = isNamedFee
-    ? clauseAfter
-    : sentence.text.slice(end, end + PAYER_CONTEXT_LENGTH);
-  return READER_PAYS_PATTERN.test(context.split('(')[0]);
+  const context = sentence.text.slice(end, end + PAYER_CONTEXT_LENGTH);
+  return !isNamedFee && READER_PAYS_PATTERN.test(context.split('(')[0]);
 }
 
 function inferAmountRole(
@@ -107,6 +106,14 @@ function getAmountRole(
     AMOUNT_LABELS.reimbursement.test(clauseAfter)
   ) {
     return 'reimbursement';
+  }
+  // "주차비는 시간당 2,000원" is a price, and "주차비 2,000원" is an allowance.
+  if (
+    label?.value === 'other' &&
+    !label.isAdjacent &&
+    hasHangul(clauseBefore)
+  ) {
+    return PAYING_VERB_PATTERN.test(clauseAfter) ? 'other' : 'unrelated';
   }
   return label?.value ?? inferAmountRole(amount, kind, previousFee);
 }

@@ -137,9 +137,9 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     ([text]) => ({weekOffset: getPeriodOffset(text), weekday: 0}),
   ],
   [
-    /(금|차|다담)주 ?([일월화수목금토])(?:요일|욜)?/,
+    /(금|차|다담|다음 ?다음) ?주 ?([일월화수목금토])(?:요일|욜)?/,
     ([, week, weekday]) => ({
-      weekOffset: ['금', '차', '다담'].indexOf(week),
+      weekOffset: week.length > 1 ? 2 : getPeriodOffset(week),
       weekday: WEEKDAYS.indexOf(weekday),
     }),
   ],

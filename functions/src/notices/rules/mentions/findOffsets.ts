@@ -40,7 +40,7 @@ const UNIT_DAYS: Record<string, number> = {
 
 const COUNT = String.raw`(?<count>(?<![\d./]|\d월 ?)\d{1,3}|(?<![가-힣a-z])(?:${NUMBER_WORDS.flat().join('|')}))`;
 const DURATION = `(?:(?<word>${Object.keys(DAY_COUNT_WORDS).join('|')})|${COUNT} ?(?:calendar )?(?<unit>${Object.keys(UNIT_DAYS).join('|')})s?)`;
-const WITHIN = '(?:이내|안으로|안(?!내)|내)';
+const WITHIN = '(?:이내|안으로|안(?!내)|내|[뒤후]까지)';
 
 function countDays({groups = {}}: RegExpExecArray): number | null {
   const {word, count, unit} = groups;

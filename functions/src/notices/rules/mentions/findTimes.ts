@@ -27,6 +27,10 @@ const TIME_RULES: TokenRule<LocalTime>[] = [
     ([text, hour, minute]) =>
       formatTime(inferHour(Number(hour), text), Number(minute)),
   ],
+  [
+    /(?:(?:오전|오후|저녁) ?)?(?<![\d:])(\d\d?) ?[~-] ?\d\d?시(?!간)/,
+    ([text, hour]) => formatTime(inferHour(Number(hour), text), 0),
+  ],
   [/정오/, () => '12:00'],
 ];
 

@@ -14,12 +14,12 @@ export const AMOUNT_LABELS = {
     /\b(?:reimburs\w+|refund\w*|pay you back)\b/,
   ),
   other: joinPatterns(
-    /(?:교통|유류|주유|주차|거마|소품|재료|편집|활용|출장|택시|촬영|이동|숙박|의상) ?(?:지원)?비|(?<![가-힣])차비|기름값|지원금(?!액)|활용료|보너스|인센티브/,
+    /(?:교통|유류|주유|주차|거마|소품|재료|편집|활용|출장|택시|촬영|이동|숙박|의상) ?(?:지원)?비|(?<![가-힣])차비|기름값|식대|지원금(?!액)|활용료|보너스|인센티브/,
     /\b(?:(?:transport\w*|travel|fuel|taxi|cab|gas|fare|props?|usage)(?: fee)?|allowance|stipend|bonus)\b/,
   ),
   /** A fee whose type follows from the kind of campaign. */
   payment: joinPatterns(
-    /비용|페이|보수|수고비|사례|건당|리워드|(?<![가-힣] ?)금액/,
+    /비용|페이|보수|수고비|사례|건당|예산|리워드|(?<![가-힣] ?)금액/,
     /\b(?:compensation|rate|budget|pay(?:s|ing|ment)?|paid|offer|transfer|in it for you|you'll (?:receive|get)|we'll send)\b/,
   ),
   benefit: joinPatterns(
@@ -27,8 +27,8 @@ export const AMOUNT_LABELS = {
     /\b(?:worth|valued?|retails?|rrp|msrp|normally|usually|voucher|credit|gift card|provided|includes)\b/,
   ),
   unrelated: joinPatterns(
-    /청구|부담|할인|추가(?! ?지급)|초과|특가|예약금|보증금|계약금|위약금|잔금|회비|입장료|수강료|배송비|발송비|콜키지|적립|포인트|쿠폰|면제|빼 ?[드준주]|내셔|받습니다|이상|팔로워|조회수/,
-    /\b(?:charged?|deposit|discount|off|sells?|costs?|followers|views|subscribers|(?:late|cancellation|entry|shipping|no-show|corkage) fee)\b/,
+    /청구|부담|할인|추가 ?(?:비용|금액)|추가(?! ?지급)|초과|특가|예약금|보증금|계약금|위약금|잔금|회비|입장료|수강료|배송비|발송비|콜키지|적립|포인트|쿠폰|면제|빼 ?[드준주]|내셔|받습니다|이상|팔로워|조회수/,
+    /\b(?:charged?|deposit|discount|off|sells?|costs?|followers|views|subscribers|(?:late|cancellation|entry|shipping|no-show|corkage|cleaning|booking) fee|(?:guests?|you) pays?)\b/,
   ),
 };
 
@@ -40,7 +40,7 @@ export const PAYING_VERB_PATTERN =
 
 /** A clause about money that the reader pays. */
 export const READER_PAYS_PATTERN =
-  /청구|(?:본인|개인|직접|자) ?부담|부담하셔|내셔야|발생|차감|\b(?:charged|at your own)\b/i;
+  /청구|(?:본인|개인|직접|자) ?부담|부담하셔|내[셔시]|별도(?:입니다|예요|$)|발생|차감|\b(?:charged|at your own)\b/i;
 
 export const WITHHOLDING_PATTERN =
   /3\.3 ?(?:%|프로)|원천 ?(?:징수|세)|세전|\bwithh[oe]ld/i;

@@ -18,11 +18,11 @@ export const DATE_LABELS = {
   ),
   unrelated: includeDeadlineWord(
     /신청|모집|접수|응모|회신|답장|답변|(?:참석|진행|가능|참여) ?여부|취소|문의|고객센터|피드백|캡처|인사이트|계약서|서류/,
-    /발송|출고|배송(?! ?(?:형|체험|완료|받|캠페인|[)\]]))|택배|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈|샘플/,
+    /발송|출고|배송(?! ?(?:형|체험|완료|받|캠페인|[)\]]))|택배|퀵|전화 ?드|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈|샘플/,
     /할인|세일|특가|프로모션|이벤트|쿠폰|판매|예매|구매(?! ?(?:평|후기|리뷰))|주문|결제|(?:행사|축제|전시|활용|운영) ?기간|영업/,
     /출시|런칭|론칭|오픈|개장|개막|개강|열[리립려](?!는 $)|진행되는|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실/,
     /올리신|올려 ?주신|쓰신|작성하신|연락(?! ?드[려립])|까지 연락/,
-    /\b(?:appl(?:y|ications?)|rsvp|reply|respond|confirm by|let (?:us|me) know|sign(?:ed)?|invoices?|insights?|feedback|cancel\w*)\b/,
+    /\b(?:appl(?:y|ications?)|rsvp|reply|respond|confirm by|let (?:us|me) know|tell us|sign(?:ed)?|invoices?|insights?|feedback|cancel\w*)\b/,
     /\b(?:ship\w*|dispatch\w*|warehouse|courier|(?:goes|went) out|mail(?:ed|ing)|sending|eta|returns?(?! we))\b/,
     /\b(?:launch\w*|sale|discount|code|expires?|opens?|runs|check-?out|departure|message us|away|your \w+ from)\b/,
   ),
@@ -51,7 +51,7 @@ export const DATE_LABELS = {
   visit: joinPatterns(
     /방문(?!형|자)|체험(?! ?단)|이용(?!권)|일시|행사|내원|내방|참석|관람|투어|픽업|체크 ?인|입실|투숙|숙박(?!권)/,
     /촬영(?!권)|상담|피팅|가봉|시술|수업|클래스|레슨|강습|시식|시음|식사(?!권)|디너(?!의)|(?<!브)런치/,
-    /오[시세셔]|와 ?주|들[러르]|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기로|가야|오십|자리|초[대청]/,
+    /오[시세셔]|와 ?주|들[러르]|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기로|가야|오십|만나|자리|초[대청]/,
     /\b(?:visit\w*|invit\w+|host\w*|join us|have you|see you|com(?:e|ing)(?! your way)|went|going|check-?in|arrival|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
   ),
   deadline: joinPatterns(
@@ -64,7 +64,8 @@ export const DATE_LABELS = {
   ),
   content: joinPatterns(
     ...Object.values(PLATFORM_TERMS),
-    /(?<!프)리뷰(?!어)|후기|포스팅|[콘컨]텐츠|게시[물글]|영상|(?<![가-힣])글(?!자|램)|작성|등록|제출|써|쓰[면기]|남겨/,
+    /(?:리뷰|후기|포스팅) ?(?:주소|접수)|미션 ?(?:수행|완료|기간)|활동 ?기간|캠페인 ?종료/,
+    /(?<!프)리뷰(?!어)|링크|URL|후기|포스팅|[콘컨]텐츠|게시[물글]|영상|(?<![가-힣])글(?!자|램)|작성|등록|제출|써|쓰[면기]|남겨/,
     /\b(?:reviews?(?! campaign)|post(?:s|ing)?|write-?up|content|video|vlog|story|article|share|submi\w+)\b/,
   ),
 };
@@ -73,7 +74,7 @@ export type DateLabel = keyof typeof DATE_LABELS;
 
 /** In the date's own clause, these cancel any label: "게시물은 12/31까지 유지". */
 export const DATE_EXCLUSION_PATTERN = joinPatterns(
-  /유지|보관|삭제|휴[무관진업점]|연휴|공휴일|쉽니다|쉬는|쉬어|쉬$|만석|꽉 ?[찼차]|예약[이은]? ?마감|대관|제외|(?:방문|체험|예약|이용)[은는이가]? ?(?:불가|어렵|어려|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
+  /유지|보관|삭제|휴[무관진업점]|연휴|공휴일(?! ?(?:관계|상관|포함))|연장 시|쉽니다|쉬는|쉬어|쉬$|만석|꽉 ?[찼차]|예약[이은]? ?마감|대관|제외|(?:방문|체험|예약|이용)[은는이가]? ?(?:불가|어렵|어려|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
   /우천 ?시|비 ?오면|(?:변경|연기|취소|거절)될 수/,
   /\b(?:keep|remain|stay (?:up|live|public)|avoid|exclusiv\w+|closed|unavailable|fully booked|blackout|rain date|if it rains)\b/,
 );
@@ -82,7 +83,7 @@ export const LIMIT_BEFORE_PATTERN =
   /(?:(?<![가-힣~])~|~(?! )|늦어도|\b(?:(?<!(?:come|stop|drop|swing|pop) )by|before|until|till|through|up to|no later than)\b:?(?: the)?) ?$/i;
 
 export const LIMIT_AFTER_PATTERN =
-  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|이전|넘기|[이가] 지나면|at the latest)/;
+  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|이전|[을를]? ?넘기|[이가] 지나면|at the latest)/;
 
 /** Text before a value that is no longer valid. */
 export const SUPERSEDED_BEFORE_PATTERN =
@@ -142,3 +143,14 @@ export const CHOICE_OF_DAY_PATTERN = /중|사이|\b(?:any|between)\b/;
 
 /** Text after the time in "7시 반에 와주세요". */
 export const ARRIVAL_REQUEST_AFTER_PATTERN = /^에 (?:와|오[세시]|[뵈뵐뵙봬])/;
+
+/** Text before a date in a clause whose topic is the post: "후기는 이벤트 내용을 넣어". */
+export const POST_TOPIC_PATTERN =
+  /(?:리뷰|후기|포스팅|링크|블로그|인스타|릴스)[은는] /;
+
+/** Words that a form or a survey takes too. */
+export const GENERIC_SUBMISSION_PATTERN = /작성|등록|제출|submi\w+/gi;
+
+/** Text that the post must mention: "할인된다고 써주세요". */
+export const REPORTED_SPEECH_PATTERN =
+  /[다라][고는] |것도|점[을도]|소식|언급|\bmention/i;

@@ -28,7 +28,7 @@ export const PLATFORM_TERMS: Vocabulary<string> = {
 
 /** A clause that names a platform without asking for a post on it. */
 export const UNREQUESTED_PLATFORM_PATTERN = joinPatterns(
-  /안 ?(?:하|올리|쓰)셔도|필요 ?(?:없|하지 않)|대체 ?불가|인정되지|(?:올리|오|하|쓰)지 ?마|선택 ?사항|필수 ?(?:아님|는 아)|가산점/,
+  /안 ?(?:하|올리|쓰)셔도|필요 ?(?:없|하지 않)|대체 ?불가|인정되지|(?:올리|오|하|쓰)지 ?마|선택 ?사항|필수 ?(?:아님|는 아)|가산점|있으시면/,
   /잘 ?보고|봤|보고 (?:연락|반해|디엠|DM|제안)|보다가|예뻐서|좋아서|인상 ?깊|팔로우|공식 ?(?:계정|인스타|블로그)/,
   /\b(?:do not|don't|no need|not required|optional|follow us|handle|(?:loved?|enjoyed|saw|found|came across) your)\b/,
 );
