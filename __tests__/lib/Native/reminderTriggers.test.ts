@@ -30,6 +30,59 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 });
 
+describe('a trigger that Android has not fired on time', () => {
+  const HOUR_MS = 60 * 60 * 1000;
+  const reminder = buildReminder('a', {body: 'A&B\nBlog review'});
+
+  async function rescheduleAfterFireTime(delayMs: number) {
+    const host = loadNotificationGateway();
+    await host.gateway.replaceReminders([reminder], CHANNEL_NAME);
+    jest.setSystemTime(reminder.fireAt + delayMs);
+    await host.gateway.replaceReminders([], CHANNEL_NAME);
+    return host;
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('is displayed when the reminders are replaced', async () => {
+    const {nativeModule} = await rescheduleAfterFireTime(HOUR_MS / 2);
+
+    expect(nativeModule.displayNotification).toHaveBeenCalledWith(
+      expect.objectContaining({
+        id: reminder.id,
+        title: reminder.title,
+        body: 'A&amp;B<br>Blog review',
+        data: expect.objectContaining({url: reminder.url}),
+      }),
+    );
+  });
+
+  test('is not displayed again by the next replacement', async () => {
+    const {gateway, nativeModule} = await rescheduleAfterFireTime(HOUR_MS / 2);
+
+    await gateway.replaceReminders([], CHANNEL_NAME);
+
+    expect(nativeModule.displayNotification).toHaveBeenCalledTimes(1);
+  });
+
+  test('is discarded after its day has ended', async () => {
+    const {nativeModule} = await rescheduleAfterFireTime(15 * HOUR_MS);
+
+    expect(nativeModule.displayNotification).not.toHaveBeenCalled();
+    expect(nativeModule.triggers.size).toBe(0);
+  });
+});
+
+test('does not display a reminder that is removed before its time', async () => {
+  const {gateway, nativeModule} = loadNotificationGateway();
+  await gateway.replaceReminders([buildReminder('a')], CHANNEL_NAME);
+
+  await gateway.replaceReminders([], CHANNEL_NAME);
+
+  expect(nativeModule.displayNotification).not.toHaveBeenCalled();
+});
+
 test('keeps only the later of two overlapping plans', async () => {
   const {gateway, nativeModule} = loadNotificationGateway();
 

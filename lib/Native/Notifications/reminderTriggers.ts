@@ -12,6 +12,9 @@ import type {Reminder} from '../../../types/gateways';
 
 export const REMINDER_CHANNEL_ID = 'deadline-reminders';
 
+// From 09:00 to midnight, after which a title such as "Due tomorrow" is wrong.
+const MAX_DISPLAY_DELAY_MS = 15 * 60 * 60 * 1000;
+
 /** Notifee parses Android text as HTML, which drops `<brand>` and collapses line breaks. */
 function encodeText(text: string): string {
   if (Platform.OS !== 'android') {
@@ -24,22 +27,29 @@ function encodeText(text: string): string {
     .replaceAll('\n', '<br>');
 }
 
-function buildNotification(reminder: Reminder): Notification {
-  const body = encodeText(reminder.body);
+function addPlatformOptions(content: Notification): Notification {
   return {
-    id: reminder.id,
-    title: encodeText(reminder.title),
-    body,
-    data: {url: reminder.url, fireAt: String(reminder.fireAt)},
+    ...content,
     android: {
       channelId: REMINDER_CHANNEL_ID,
       color: THEMES.light.colors.primary,
+      // A late alarm can fire while `removeUnplannedTriggers` displays the same id.
+      onlyAlertOnce: true,
       pressAction: {id: 'default'},
       smallIcon: 'ic_notification',
-      style: {type: AndroidStyle.BIGTEXT, text: body},
+      style: {type: AndroidStyle.BIGTEXT, text: content.body ?? ''},
     },
     ios: {sound: 'default'},
   };
+}
+
+function buildNotification(reminder: Reminder): Notification {
+  return addPlatformOptions({
+    id: reminder.id,
+    title: encodeText(reminder.title),
+    body: encodeText(reminder.body),
+    data: {url: reminder.url, fireAt: String(reminder.fireAt)},
+  });
 }
 
 /** Exact alarms need no permission before Android 12. Notifee drops one that is not allowed. */
@@ -50,11 +60,23 @@ async function chooseAlarmType(): Promise<AlarmType> {
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
-async function cancelObsoleteTriggers(reminders: Reminder[]): Promise<void> {
+function isDue(notification: Notification): boolean {
+  const delayMs = Date.now() - Number(notification.data?.fireAt);
+  return delayMs >= 0 && delayMs < MAX_DISPLAY_DELAY_MS;
+}
+
+/**
+ * A reminder leaves the plan at `fireAt`, but an inexact alarm can still be pending then.
+ * It is displayed here instead of left pending, because a force stop removes its alarm.
+ */
+async function removeUnplannedTriggers(reminders: Reminder[]): Promise<void> {
   const plannedIds = new Set(reminders.map(reminder => reminder.id));
-  for (const id of await notifee.getTriggerNotificationIds()) {
-    if (!plannedIds.has(id)) {
-      await notifee.cancelTriggerNotification(id);
+  for (const {notification} of await notifee.getTriggerNotifications()) {
+    if (notification.id && !plannedIds.has(notification.id)) {
+      await notifee.cancelTriggerNotification(notification.id);
+      if (isDue(notification)) {
+        await notifee.displayNotification(addPlatformOptions(notification));
+      }
     }
   }
 }
@@ -63,7 +85,7 @@ export async function replaceTriggers(
   reminders: Reminder[],
   channelName: string,
 ): Promise<void> {
-  await cancelObsoleteTriggers(reminders);
+  await removeUnplannedTriggers(reminders);
   await notifee.createChannel({
     id: REMINDER_CHANNEL_ID,
     name: channelName,

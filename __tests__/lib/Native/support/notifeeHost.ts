@@ -33,9 +33,10 @@ function createNativeModule(settings) {
     createChannel: jest.fn(async () => {}),
     createTriggerNotification: async (notification, trigger) =>
       triggers.set(notification.id, {notification, trigger}),
+    displayNotification: jest.fn(async () => {}),
     getInitialNotification: jest.fn(async () => null),
     getNotificationSettings: async () => settings,
-    getTriggerNotificationIds: async () => [...triggers.keys()],
+    getTriggerNotifications: async () => [...triggers.values()],
     isChannelBlocked: jest.fn(async () => false),
     openNotificationSettings: jest.fn(async () => {}),
     requestPermission: jest.fn(async () => settings),
