@@ -27,6 +27,8 @@ export function normalizeNotice(text: string): string {
     .replace(EMOJI_PATTERN, ' ')
     .replace(/[‐-―−]/g, '-')
     .replace(/[ㆍ・]/g, '·')
+    .replace(/[〔【]/g, '[')
+    .replace(/[〕】]/g, ']')
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/[^\S\n]+/g, run =>

@@ -43,9 +43,7 @@ const MARKED_START_TESTS: StartTest[] = [
   ({text}) => ORDINAL_PATTERN.test(text),
   ({text}) => CAMPAIGN_FIELD_PATTERN.test(text),
   sentence =>
-    sentence.opens !== null &&
-    /^[[<【]/.test(sentence.text) &&
-    hasName(sentence),
+    sentence.opens !== null && /^[[<]/.test(sentence.text) && hasName(sentence),
   sentence => sentence.opens === 'bulletItem' && hasName(sentence),
 ];
 

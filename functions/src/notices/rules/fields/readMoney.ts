@@ -47,12 +47,7 @@ function standsAlone({clauseBefore, after}: LabelledAmount): boolean {
   );
 }
 
-function isPaidByReader({
-  label,
-  clauseAfter,
-  sentence,
-  end,
-}: LabelledAmount): boolean {
+function isPaidByReader({label, sentence, end}: LabelledAmount): boolean {
   const isNamedFee =
     label?.value === 'articleFee' || label?.value === 'sponsorFee';
   const context = sentence.text.slice(end, end + PAYER_CONTEXT_LENGTH);

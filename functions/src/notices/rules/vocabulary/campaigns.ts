@@ -1,7 +1,14 @@
+import {KNOWN_SITE_NAMES} from '../../../../../lib/Domain/campaignSites';
 import {joinPatterns} from '../textSpans';
 
-export const SITE_NAME_PATTERN =
-  /(?<![가-힣#])(?:레뷰|REVU|강남맛집|디너의 ?여왕|리뷰노트|미블|서울오빠|리뷰플레이스|링블|티블|포블로그|체험뷰|아싸뷰|놀러와 ?체험단|모두의 ?체험단|클라우드리뷰|슈퍼멤버스|구구다스|리뷰통|체험단닷컴|가보자 ?체험단|오마이블로그|파블로 ?체험단|리뷰쉐어|스토리앤미디어|데일리뷰|블로그원정대|위블|모블)/;
+// Senders write both "디너의여왕" and "디너의 여왕".
+const SITE_NAME_SOURCES = KNOWN_SITE_NAMES.map(name =>
+  name.replace(/(?=(?:체험단|여왕)$)/, ' ?'),
+);
+
+export const SITE_NAME_PATTERN = new RegExp(
+  `(?<![가-힣#])(?:REVU|${SITE_NAME_SOURCES.join('|')})`,
+);
 
 export const ARTICLE_PATTERN = joinPatterns(
   /기자단|보도 ?자료|원고 ?(?:배포|배정|게재|발행|제공)|(?:완성된|첨부한|준비된|이번|드린|드리는) 원고(?![료비])|원고[는를가도랑와]? ?(?:사진 )?(?:다 |모두 |저희가 )?(?:있|드[리릴려립]|보내|전달|준비|나와)/,
@@ -70,7 +77,7 @@ export const CAMPAIGN_COUNT_PATTERN =
   /(?:[두세네]|다섯|[2-9]) ?(?:건|곳|군데|개(?:예요|요|입니다))|\b(?:two|three|four) (?:\w+ )?(?:campaigns|deals|bookings|jobs)/i;
 
 export const REVIEW_PATTERN =
-  /리뷰|후기|포스팅|원고|업로드|발행|마감|\b(?:review|post|article|video)\b/i;
+  /리뷰|후기|포스팅|원고|업로드|발행|마감|\b(?:review(?! your\b)|post|article|video)\b/i;
 
 /** Marks a message about an application or a finished campaign, when it also has no posting date. */
 export const NO_WORK_PATTERN = joinPatterns(

@@ -14,7 +14,7 @@ function includeDeadlineWord(...patterns: RegExp[]): RegExp {
 export const DATE_LABELS = {
   announcement: joinPatterns(
     /발표|선정(?=[일자:\t]| [:후])|(?<=^ ?|리뷰어 )선정(?= )|당첨(?=일|자| ?후)/,
-    /\b(?:announce\w*|selection|results?|winners?|best (?:review|post)s?)\b/,
+    /\b(?:announce\w*|selection|results?|winners?|(?:best|favou?rite) (?:review|post)s?)\b/,
   ),
   unrelated: includeDeadlineWord(
     /신청|모집|접수|응모|회신|답장|답변|(?:참석|진행|가능|참여) ?여부|취소|문의|고객센터|피드백|캡처|인사이트|계약서|서류/,
@@ -32,7 +32,7 @@ export const DATE_LABELS = {
   ),
   receipt: joinPatterns(
     /수령|도착|배송 ?완료|(?<![가-힣])(?:배송|택배)?받(?:았|음|은|으신|으셨|으시|고|아 ?보)|택배 ?(?:옴|왔)/,
-    /\b(?:deliver(?:ed|y)|arriv(?:es?|ed|ing)|receiv(?:ed|ing)|receipt(?! review))\b/,
+    /\b(?:deliver(?:ed|y)|arriv(?:es?|ed|ing)|receiv(?:ed|ing)|reached you|receipt(?! review))\b/,
   ),
   draft: includeDeadlineWord(
     /초안|초고|시안|가안|가편집본?|검수|컨펌|원고(?= ?(?:제출|전달))/,
@@ -51,7 +51,7 @@ export const DATE_LABELS = {
   visit: joinPatterns(
     /방문(?!형|자)|체험(?! ?단)|이용(?!권)|일시|행사|내원|내방|참석|관람|투어|픽업|체크 ?인|입실|투숙|숙박(?!권)/,
     /촬영(?!권)|상담|피팅|가봉|시술|수업|클래스|레슨|강습|시식|시음|식사(?!권)|디너(?!의)|(?<!브)런치/,
-    /오[시세셔]|와 ?주|들[러르]|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기로|가야|오십|만나|자리|초[대청]/,
+    /오[시세셔]|와 ?주|들[러르]|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기|가야|오십|만나|자리|초[대청]/,
     /\b(?:visit\w*|invit\w+|host\w*|join us|have you|see you|com(?:e|ing)(?! your way)|went|going|check-?in|arrival|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
   ),
   deadline: joinPatterns(
@@ -66,7 +66,7 @@ export const DATE_LABELS = {
     ...Object.values(PLATFORM_TERMS),
     /(?:리뷰|후기|포스팅) ?(?:주소|접수)|미션 ?(?:수행|완료|기간)|활동 ?기간|캠페인 ?종료/,
     /(?<!프)리뷰(?!어)|링크|URL|후기|포스팅|[콘컨]텐츠|게시[물글]|영상|(?<![가-힣])글(?!자|램)|작성|등록|제출|써|쓰[면기]|남겨/,
-    /\b(?:reviews?(?! campaign)|post(?:s|ing)?|write-?up|content|video|vlog|story|article|share|submi\w+)\b/,
+    /\b(?:reviews?(?! (?:campaign|your)\b)|post(?:s|ing)?|write-?up|content|video|vlog|story|article|share|submi\w+)\b/,
   ),
 };
 
@@ -91,7 +91,7 @@ export const SUPERSEDED_BEFORE_PATTERN =
 
 /** Text after a value that is no longer valid. */
 export const SUPERSEDED_AFTER_PATTERN =
-  /^\)?(?:까지)? ?(?:말고|아님|X\b|(?:\S{1,4} )?취소(?:$|[하되됐됨,])|[이가] ?아니|아니[고라]|대신|인 줄|이?[였었](?:는데|지만|으나|던))/;
+  /^\)?(?:까지)? ?(?:말고|아님|X\b|(?:\S{1,4} )?취소(?:$|[하되됐됨,])|[이가] ?아니|아니[고라]|대신|인 줄|(?:으?로|이?라고) 잘못|이?[였었](?:는데|지만|으나|던))/;
 
 /** The whole text between an old value and its replacement. */
 export const REPLACEMENT_GAP_PATTERN = /^\)?(?:까지)? ?(?:→|에서|to) ?~?$/;
@@ -151,6 +151,6 @@ export const POST_TOPIC_PATTERN =
 /** Words that a form or a survey takes too. */
 export const GENERIC_SUBMISSION_PATTERN = /작성|등록|제출|submi\w+/gi;
 
-/** Text that the post must mention: "할인된다고 써주세요". */
+/** Text that the post must mention: "할인된다고 써주세요", "5/31까지 열리는 행사". */
 export const REPORTED_SPEECH_PATTERN =
-  /[다라][고는] |것도|점[을도]|소식|언급|\bmention/i;
+  /^까지 [가-힣]{1,4}는 |[다라][고는] |것도|점[을도]|소식|언급|\bmention/i;

@@ -12,6 +12,7 @@ const JOB_TITLES = toAlternation(`
 /** Words that describe any campaign, and therefore name none. */
 const GENERIC_NOUNS = toAlternation(`
   체험단 기자단 협찬 협업 캠페인 서포터즈 리뷰어 인플루언서 크리에이터 블로거 회원 고객 작가 신부 신랑 예신 예비
+사람 언니 오빠 누나 엄마 아빠 동생 친구 남편 아내 짝꿍 예랑
   블로그 인스타그램 인스타 릴스 피드 스토리 유튜브 쇼츠 클립 틱톡 스레드 네이버 영수증 구매평 카카오톡 알림톡
   리뷰 후기 포스팅 콘텐츠 게시물 영상 글 원고 원고료 고료 협찬비 광고비 초안 보도자료 가이드라인 가이드 미션 키워드
   방문 배송 구매 재택 체험 예약 발송 출고 수령 등록 작성 제출 업로드 발행 게재 게시 배포 배정 진행 촬영 숙박 상담 시식
@@ -22,10 +23,11 @@ const GENERIC_NOUNS = toAlternation(`
 
 const FUNCTION_WORDS = toAlternation(`
   네 넵 예 아 앗 오 저 나 내 제 저희 우리 여기 이 그 또 및 외 등 첫 한 두 세 둘 총 각 더 꼭 잘 안 다 새 새로 연 된 온 할 갈 감 함 됨 나온 밀린 작은 다른 모든 모두
-  그리고 그럼 혹시 먼저 다시 직접 아직 이미 바로 너무 정말 역시 같은 나의 좋은 위한 대한 언니 오빠 누나 엄마 아빠 동생 친구 남편 아내 여보 자기 자기야 짝꿍 예랑 그거 이거 됐어 맞아 있어 했어 문을 후 전 뒤`);
+  아침 언제 어디 뭐 무슨 어느 어떤 몇 위 아래 이상 이하 받은 보낸 쓴 가서 와서
+그리고 그럼 혹시 먼저 다시 직접 아직 이미 바로 너무 정말 역시 같은 나의 좋은 위한 대한 여보 자기 자기야 그거 이거 됐어 맞아 있어 했어 문을 후 전 뒤`);
 
 const PARTICLES =
-  '으로|에서|에게|께서|이랑|이고|인데|이야|이요|[은는이가을를의에엔로와과도만랑야요]';
+  '으로|에서|에게|께서|이랑|이고|이라|인데|이야|이요|[은는이가을를의에엔로와과도만랑야요]';
 
 export const NON_NAME_WORD_PATTERN = joinPatterns(
   new RegExp(`^(?:${GENERIC_NOUNS}|${JOB_TITLES}){1,4}(?:${PARTICLES}){0,2}$`),
@@ -33,8 +35,8 @@ export const NON_NAME_WORD_PATTERN = joinPatterns(
     `^(?:${FUNCTION_WORDS}|${PARTICLES}|${SITE_NAME_PATTERN.source})$`,
   ),
   // Verb and adjective endings.
-  /(?:니다|니까|[어아에예해세게네고려돼나까구데지]요|[는던죠께]|[하되으주오가리드]신|[해어아라셔와돼려]서|[는인]데|[하되으]면|[하이되]며|[하되시리]고|드[린릴]|지만|으로|부터|까지|님|대행사|대리|[팀실과]장|..팀|사무국|를|(?<=..)(?<![마노가고])을)$/,
-  /^[가-힣]{2}(?:한|된|할|하실)(?<=(?:단장|준비|오픈|첨부|위치|신청|선정|출시|진행|안내|예약|요청|완성|방문).{1,2})$/,
+  /(?:니다|니까|[어아에예해세게네고려돼나까구데지]요|[는던죠께]|[하되으주오가리드]신|[하되]실|[해어아라셔와돼려]서|[는인]데|[하되으]면|[하이되]며|[하되시리]고|드[린릴]|지만|으로|부터|까지|님|대행사|대리|[팀실과]장|..팀|사무국|를|(?<=..)(?<![마노가고])을)$/,
+  /^[가-힣]{2}[한된할](?<=(?:단장|준비|오픈|첨부|위치|신청|선정|당첨|확정|출시|진행|안내|예약|요청|완성|방문).)$/,
   /^[\d.,]+(?:건|편|회|명|개|월|년|일|인|차)?$|^[ㄱ-ㅣ]+$/,
 );
 
@@ -51,7 +53,7 @@ export const COMMON_ENGLISH_WORDS = new Set(
   confirmed congrats congratulations content creator creators date deadline deliverables details draft due fee gift gifted
   guest invitation invite marketing media note offer paid partnership partnerships payment platform post pr press product
   provided publish reminder review reviewer reviewers selected sponsored sponsorship status subject team timeline update visit
-  blog ig instagram naver reel reels shorts sns story stories threads tiktok youtube am pm dm krw kst url vat web x d
+  blog ig instagram naver reel reels short shorts sns story stories threads tiktok youtube am pm dm krw kst url vat web x d
   january february march april june july august september october november december jan feb mar apr jun jul aug sep oct nov dec`.split(
     /\s+/,
   ),
@@ -76,7 +78,7 @@ interface NameContext {
 export const NAME_CONTEXTS: NameContext[] = [
   {
     before:
-      /^(?:(?:캠페인|체험단|업체|매장|상호|가게|브랜드|건) ?(?:명|정보)?|광고주|주제|campaign|brand|client|business)(?: ?[:|▸\t]|은) ?(?:\[[^\]]*\] ?)?['"[]?$/i,
+      /^(?:(?:캠페인|체험단|업체|매장|상호|가게|브랜드|건) ?(?:명|정보)?|광고주|주제|campaign|brand|client|business)(?: ?[:|▸\t)]|은|(?<=명) ) ?(?:\[[^\]]*\] ?)?['"[]?$/i,
     score: 12,
   },
   {
@@ -86,7 +88,7 @@ export const NAME_CONTEXTS: NameContext[] = [
   },
   {before: /\] ?$/, score: 4},
   {before: new RegExp(String.raw`\[${REGION}[^\]]*\] ?$`), score: 9},
-  {before: /[[【<]$/, after: /^[\]】>]/, score: 4},
+  {before: /[[<]$/, after: /^[\]>]/, score: 4},
   {before: /['"「『]$/, after: /^['"」』]/, score: 4},
   {before: /(?:브랜드|업체|쇼핑몰|회사|가게|전문|여기) '?$/, score: 4},
   {
@@ -131,7 +133,7 @@ const BUSINESS_TYPES = toAlternation(`
   주얼리 테일러 드레스 한복 컨벤션 웨딩홀 사진관 미술관 연구소 전자 식품 가구 침구 농원 농장 횟집 커피`);
 
 const CATEGORIES = toAlternation(`
-  맛집 뷰티 여행 숙소 화장품 웨딩 신혼 예물 예복 스냅 부케 반지 청첩장 메이크업 혼수 가전 팝업 스토어
+  맛집 뷰티 여행 숙소 화장품 웨딩 신혼 예물 예복 스냅 부케 반지 청첩장 메이크업 혼수 살림 가전 댄스 팝업 스토어
   봄 여름 가을 겨울 시즌 맞이 신년 새해 설 추석 선물 세트 주말 평일 무료 오픈 기념 할인 이벤트 시식회 투어`);
 
 /** The last word of a business name. */
