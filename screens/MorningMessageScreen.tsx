@@ -1,6 +1,7 @@
 import {faComment} from '@fortawesome/free-solid-svg-icons/faComment';
 import {useState} from 'react';
 import type {ReactElement} from 'react';
+import {PhoneSheet} from '../components/Account/PhoneSheet';
 import {Banner} from '../components/Common/Banner';
 import {Card} from '../components/Common/Card';
 import {Screen} from '../components/Common/Screen';
@@ -11,13 +12,11 @@ import {DigestConsentText} from '../components/Settings/DigestConsentText';
 import {DigestPreview} from '../components/Settings/DigestPreview';
 import {LastDigestRow} from '../components/Settings/LastDigestRow';
 import {PhoneRow} from '../components/Settings/PhoneRow';
-import {ProfilePhoneSheet} from '../components/Settings/ProfilePhoneSheet';
 import {SendTimeRow} from '../components/Settings/SendTimeRow';
 import {
   getDigestSubscription,
   setDigestConsent,
 } from '../lib/Domain/Account/digestSubscription';
-import {isPhoneVerified} from '../lib/Domain/accountStatus';
 import {useAccountStatus} from '../lib/Hooks/useAccountStatus';
 import {useDependencies} from '../lib/Hooks/useAppServices';
 import {useLocalizer} from '../lib/Hooks/useLocalizer';
@@ -42,7 +41,7 @@ export function MorningMessageScreen(): ReactElement {
     const isSaved = await save(
       editor.updateProfile(current => setDigestConsent(current, consentedAt)),
     );
-    if (isSaved && isOptedIn && !isPhoneVerified(profile, account)) {
+    if (isSaved && isOptedIn && account.phone === null) {
       setIsPhoneSheetOpen(true);
     }
   }
@@ -74,7 +73,7 @@ export function MorningMessageScreen(): ReactElement {
         <DigestPreview displayName={profile.displayName} source={source} />
       </ScrollBody>
       {isPhoneSheetOpen && (
-        <ProfilePhoneSheet onClose={() => setIsPhoneSheetOpen(false)} />
+        <PhoneSheet onClose={() => setIsPhoneSheetOpen(false)} />
       )}
     </Screen>
   );

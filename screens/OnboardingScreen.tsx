@@ -16,13 +16,12 @@ import {DigestPreview} from '../components/Settings/DigestPreview';
 import {WeddingSwitch} from '../components/Settings/WeddingSwitch';
 import {
   applyOnboardingAnswers,
-  createDefaultAnswers,
+  DEFAULT_ONBOARDING_ANSWERS,
 } from '../lib/Domain/Account/onboarding';
 import type {OnboardingAnswers} from '../lib/Domain/Account/onboarding';
 import {MAX_NAME_LENGTH} from '../lib/Domain/limits';
 import {profileSchema} from '../lib/Domain/profile';
 import {defineRequiredText} from '../lib/Helpers/formFields';
-import {useAccountStatus} from '../lib/Hooks/useAccountStatus';
 import {useDependencies} from '../lib/Hooks/useAppServices';
 import {useLocalizer} from '../lib/Hooks/useLocalizer';
 import {useSave} from '../lib/Hooks/useSave';
@@ -31,18 +30,17 @@ import {useSession} from '../lib/Hooks/useSession';
 export function OnboardingScreen(): ReactElement {
   const {clock} = useDependencies();
   const {editor} = useSession();
-  const {verifiedPhone} = useAccountStatus();
   const {t} = useLocalizer();
   const save = useSave();
   const schema = useMemo(
     () =>
       profileSchema
-        .pick('phone', 'alimtalkOptIn', 'summaryTime', 'weddingEnabled')
+        .pick('alimtalkOptIn', 'summaryTime', 'weddingEnabled')
         .merge({displayName: defineRequiredText(t, MAX_NAME_LENGTH)}),
     [t],
   );
   const form = useForm<OnboardingAnswers>({
-    defaultValues: createDefaultAnswers(verifiedPhone),
+    defaultValues: DEFAULT_ONBOARDING_ANSWERS,
     resolver: arktypeResolver(schema),
   });
   const [displayName, weddingEnabled] = useWatch({

@@ -41,5 +41,6 @@ export interface ServerApi {
   verifyPhoneCode(
     request: VerifyPhoneCodeRequest,
   ): Promise<VerifyPhoneCodeResponse>;
+  removePhone(): Promise<void>;
   deleteAccount(): Promise<void>;
 }

@@ -5,9 +5,11 @@ import {
   launchSignedOutApp,
   PHONE,
   readProfile,
+  rejectOnce,
   requestCode,
   setSwitch,
   signInByPhone,
+  stallCalls,
   verifyPhone,
 } from '../support/accountActions';
 import {buildCampaign, NOW, TODAY, USER_ID} from '../support/builders';
@@ -20,11 +22,9 @@ import {
 
 const SWITCH_NAME = 'Receive on KakaoTalk';
 const PHONE_WARNING = /Verify your mobile number to start/;
-const SUBSCRIBER = {
-  phone: PHONE,
-  alimtalkOptIn: true,
-  alimtalkConsentedAt: NOW,
-};
+const CONSENT = {alimtalkOptIn: true, alimtalkConsentedAt: NOW};
+const NO_CONSENT = {alimtalkOptIn: false, alimtalkConsentedAt: null};
+const SUBSCRIBER = {phone: PHONE, profile: CONSENT};
 
 async function launchMorningMessage(records) {
   const device = await launchSettings(records);
@@ -37,9 +37,14 @@ async function pullAccountStatus(device, status) {
   await emitEvent(device.enterForeground);
 }
 
+async function removeNumber() {
+  await pressControl('Remove number');
+  await pressControl('Remove');
+}
+
 describe('consent', () => {
   test('stores its time', async () => {
-    const device = await launchMorningMessage({profile: {phone: PHONE}});
+    const device = await launchMorningMessage({phone: PHONE});
     device.now += 1234;
 
     await setSwitch(SWITCH_NAME, true);
@@ -51,15 +56,12 @@ describe('consent', () => {
   });
 
   test('can be withdrawn without removing the number', async () => {
-    const device = await launchMorningMessage({profile: SUBSCRIBER});
+    const device = await launchMorningMessage(SUBSCRIBER);
 
     await setSwitch(SWITCH_NAME, false);
 
-    expect(await readProfile(device)).toMatchObject({
-      phone: PHONE,
-      alimtalkOptIn: false,
-      alimtalkConsentedAt: null,
-    });
+    expect(await readProfile(device)).toMatchObject(NO_CONSENT);
+    expect(screen.getByText('010-1234-5678')).toBeOnTheScreen();
   });
 
   test('asks for a number, then uploads the subscription', async () => {
@@ -70,7 +72,7 @@ describe('consent', () => {
 
     expect(screen.queryByText(PHONE_WARNING)).toBeNull();
     expect(device.backend.syncServer.listRecords(USER_ID)).toMatchObject([
-      {data: SUBSCRIBER},
+      {data: CONSENT},
     ]);
   });
 
@@ -86,7 +88,7 @@ describe('consent', () => {
 
 describe('number', () => {
   test('is replaced once the new one is verified', async () => {
-    await launchMorningMessage({profile: SUBSCRIBER});
+    await launchMorningMessage(SUBSCRIBER);
     await pressControl('Mobile number');
 
     await verifyPhone('01099998888');
@@ -94,14 +96,24 @@ describe('number', () => {
     expect(screen.getByText('010-9999-8888')).toBeOnTheScreen();
   });
 
+  test('is shown when the pull after its verification fails', async () => {
+    const device = await launchMorningMessage();
+    rejectOnce(device.dependencies.api, 'syncPull', 'unavailable');
+    await pressControl('Mobile number');
+
+    await verifyPhone();
+
+    expect(screen.getByText('010-1234-5678')).toBeOnTheScreen();
+  });
+
   test('stays when a change is abandoned', async () => {
-    const device = await launchMorningMessage({profile: SUBSCRIBER});
+    await launchMorningMessage(SUBSCRIBER);
     await pressControl('Mobile number');
     await requestCode('01099998888');
 
     await pressControl('Close');
 
-    expect(await readProfile(device)).toMatchObject(SUBSCRIBER);
+    expect(screen.getByText('010-1234-5678')).toBeOnTheScreen();
   });
 
   test('is refused when another account has it', async () => {
@@ -112,7 +124,7 @@ describe('number', () => {
     await verifyPhone();
 
     expect(screen.getByText(/Another account uses/)).toBeOnTheScreen();
-    expect(await readProfile(device)).toMatchObject({phone: null});
+    expect(screen.getByText('Add a number')).toBeOnTheScreen();
   });
 
   test('is saved on a retry after a storage failure, with the same code', async () => {
@@ -126,32 +138,79 @@ describe('number', () => {
     failingWrite.mockRestore();
     await pressControl('Verify');
 
-    expect(await readProfile(device)).toMatchObject({phone: PHONE});
+    expect(screen.getByText('010-1234-5678')).toBeOnTheScreen();
     expect(verifyCode).toHaveBeenCalledTimes(1);
   });
 
-  test('is marked when the server no longer has it verified', async () => {
-    const device = await launchMorningMessage({profile: SUBSCRIBER});
+  test('is asked for again after another device removes it', async () => {
+    const device = await launchMorningMessage(SUBSCRIBER);
 
-    await pullAccountStatus(device, {verifiedPhone: null});
+    await pullAccountStatus(device, {phone: null});
 
-    expect(screen.getByText('010-1234-5678 · Not verified')).toBeOnTheScreen();
+    expect(screen.getByText(PHONE_WARNING)).toBeOnTheScreen();
+  });
+});
+
+describe('removing the number', () => {
+  test('unlinks it on the server', async () => {
+    const device = await launchMorningMessage(SUBSCRIBER);
+
+    await removeNumber();
+
+    expect(device.backend.findAccount('id', USER_ID).phone).toBeNull();
   });
 
-  test('is removed together with the consent', async () => {
-    const device = await launchMorningMessage({profile: SUBSCRIBER});
+  test('uploads the withdrawn consent', async () => {
+    const device = await launchMorningMessage(SUBSCRIBER);
 
-    await pressControl('Remove number');
-    await pressControl('Remove');
+    await removeNumber();
 
-    expect(await readProfile(device)).toMatchObject({
-      phone: null,
-      alimtalkOptIn: false,
-      alimtalkConsentedAt: null,
-    });
+    expect(device.backend.syncServer.listRecords(USER_ID)).toMatchObject([
+      {data: NO_CONSENT},
+    ]);
   });
 
-  test('cannot be removed when it is the only sign-in method', async () => {
+  test('is shown when the following pull fails', async () => {
+    const device = await launchMorningMessage(SUBSCRIBER);
+    rejectOnce(device.dependencies.api, 'syncPull', 'unavailable');
+
+    await removeNumber();
+
+    expect(screen.getByText('Add a number')).toBeOnTheScreen();
+  });
+
+  test('shows progress until the server responds', async () => {
+    const device = await launchMorningMessage(SUBSCRIBER);
+    stallCalls(device.dependencies.api, 'removePhone');
+
+    await removeNumber();
+
+    expect(screen.getByLabelText('Removing number')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['unavailable', /Couldn't reach the server/],
+    ['onlySignInMethod', /your only way to sign in/],
+  ])('shows the error %s', async (reason, expectedMessage) => {
+    const device = await launchMorningMessage(SUBSCRIBER);
+    rejectOnce(device.dependencies.api, 'removePhone', reason);
+
+    await removeNumber();
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('keeps the number and the consent after a failure', async () => {
+    const device = await launchMorningMessage(SUBSCRIBER);
+    rejectOnce(device.dependencies.api, 'removePhone', 'unavailable');
+
+    await removeNumber();
+
+    expect(screen.getByText('010-1234-5678')).toBeOnTheScreen();
+    expect(await readProfile(device)).toMatchObject(CONSENT);
+  });
+
+  test('is not offered when it is the only sign-in method', async () => {
     await launchSignedOutApp();
     await signInByPhone();
     await finishOnboarding();
@@ -192,6 +251,7 @@ test.each([
   ['queued', '11 May · Sending'],
   ['sent', '11 May · Sent'],
   ['failed', '11 May · Not sent'],
+  ['cancelled', '11 May · Cancelled'],
 ])('shows a last result of %s', async (sentState, expectedText) => {
   const device = await launchMorningMessage();
 

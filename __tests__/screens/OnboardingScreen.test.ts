@@ -3,7 +3,6 @@ import {
   finishOnboarding,
   launchOnboarding,
   launchSignedOutApp,
-  PHONE,
   readProfile,
   setSwitch,
   signInByPhone,
@@ -35,7 +34,6 @@ test('defaults to no consent, 08:00 and no wedding checklist', async () => {
 
   expect(await readProfile(device)).toMatchObject({
     displayName: 'Sodam',
-    phone: null,
     alimtalkOptIn: false,
     alimtalkConsentedAt: null,
     summaryTime: '08:00',
@@ -63,7 +61,6 @@ test('stores the consent and its time once a number is verified', async () => {
   await finishOnboarding();
 
   expect(await readProfile(device)).toMatchObject({
-    phone: PHONE,
     alimtalkOptIn: true,
     alimtalkConsentedAt: NOW,
   });

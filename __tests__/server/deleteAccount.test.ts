@@ -53,7 +53,7 @@ beforeEach(async () => {
   await pushCampaign(client);
   await auth.updateUser(client.userId, {phoneNumber: PHONE});
   const reference = getUserReference(firestore, client.userId);
-  await reference.update({verifiedPhone: PHONE});
+  await reference.update({phone: PHONE});
   await reference.collection('quotas').doc('analysis').set({});
   await reference.collection('digests').doc('2027-05-12').set({});
 });

@@ -1,5 +1,6 @@
 import {deleteAccount} from '../../functions/src/account/deleteAccount';
 import {getProfileReference} from '../../functions/src/messaging/accountState';
+import {configureDigestSender} from '../../functions/src/messaging/senderSettings';
 import {getDeletionMarkerReference} from '../../functions/src/shared/firestoreLayout';
 import {DAY_MS} from '../../lib/Domain/dates';
 import {buildWeddingItem, TODAY, USER_ID} from '../support/builders';
@@ -14,10 +15,13 @@ import {
 } from './digestFixture';
 import {
   context,
+  createEmailUser,
   listMessages,
   OTHER_PHONE,
   readUser,
+  removeNumber,
   sendMessage,
+  verifyNumber,
 } from './phoneFixture';
 import {buildCallableRequest} from './support/emulators';
 
@@ -73,17 +77,64 @@ test('fits twelve 120-character titles in one message', async () => {
 });
 
 test.each([
-  ['without consent', {alimtalkOptIn: false}],
-  ['with an unverified number', {phone: OTHER_PHONE}],
-  ['whose send time is later', {summaryTime: '08:01'}],
-])('does not process a user %s', async (_, profile) => {
-  await createSubscriber({profile});
+  ['without consent', {profile: {alimtalkOptIn: false}}],
+  ['without a number', {phone: null}],
+  ['whose send time is later', {profile: {summaryTime: '08:01'}}],
+])('does not process a user %s', async (_, overrides) => {
+  await createSubscriber(overrides);
 
   expect(await runJobAt('08:00')).toEqual({
     sentCount: 0,
     skippedCount: 0,
     failedCount: 0,
   });
+});
+
+test('starts when a number is verified after the consent', async () => {
+  await createEmailUser(USER_ID);
+  await createSubscriber({phone: null});
+
+  await verifyNumber({userId: USER_ID});
+
+  expect(await runJobAt('08:00')).toMatchObject({sentCount: 1});
+});
+
+test('sends to the new number after a change', async () => {
+  await createEmailUser(USER_ID);
+  await createSubscriber();
+  await verifyNumber({userId: USER_ID, phone: OTHER_PHONE});
+  sendMessage.mockClear();
+
+  await runJobAt('08:00');
+
+  expect(listMessages()).toMatchObject([{phone: OTHER_PHONE}]);
+});
+
+test('clears the schedule when the number is removed', async () => {
+  await createEmailUser(USER_ID);
+  await createSubscriber();
+
+  await removeNumber(USER_ID);
+
+  expect((await readUser(USER_ID)).nextDigestAt).toBeNull();
+});
+
+test('does not resolve the sender when there is nothing to send', async () => {
+  await createSubscriber({
+    records: [buildDueRecord({reviewDeadline: TOMORROW})],
+  });
+  const getSender = jest.fn();
+
+  await runJobAt('08:00', {getSender});
+
+  expect(getSender).not.toHaveBeenCalled();
+});
+
+test('counts a missing sender setting as a failed send', async () => {
+  await createSubscriber();
+  const getSender = () => configureDigestSender({});
+
+  expect(await runJobAt('08:00', {getSender})).toMatchObject({failedCount: 1});
 });
 
 test('skips a day with no items and sends on the next', async () => {

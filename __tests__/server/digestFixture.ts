@@ -1,5 +1,5 @@
 import {sendDigests} from '../../functions/src/digest/sendDigests';
-import {recordVerification} from '../../functions/src/phone/verification';
+import {storePhone} from '../../functions/src/phone/storePhone';
 import {buildCampaign, TODAY, USER_ID} from '../support/builders';
 import {
   clock,
@@ -11,7 +11,7 @@ import {
 } from './phoneFixture';
 
 export const TOMORROW = '2027-05-13';
-export const SUBSCRIPTION = {phone: PHONE, alimtalkOptIn: true};
+export const SUBSCRIPTION = {alimtalkOptIn: true};
 
 export function getSeoulInstant(time, date = TODAY) {
   return Date.parse(`${date}T${time}+09:00`);
@@ -27,18 +27,22 @@ export function buildDueRecord(overrides = {}) {
 /** By default the subscriber has one campaign due today and a send time of 08:00 in Seoul. */
 export async function createSubscriber({
   userId = USER_ID,
+  phone = PHONE,
   profile = {},
   records = [buildDueRecord({userId})],
 } = {}) {
-  await recordVerification(context, userId, PHONE);
+  await storePhone(context, userId, phone);
   await pushProfile(userId, {...SUBSCRIPTION, displayName: userId, ...profile});
   await pushRecords(userId, records);
 }
 
 /** Runs the job at a wall-clock time in Seoul. */
-export function runJobAt(time, {date = TODAY, options = undefined} = {}) {
+export function runJobAt(
+  time,
+  {date = TODAY, options = undefined, getSender = () => ({sendMessage})} = {},
+) {
   clock.now = getSeoulInstant(time, date);
-  return sendDigests(context, {sendMessage}, options);
+  return sendDigests(context, getSender, options);
 }
 
 export async function readDigest(date = TODAY) {

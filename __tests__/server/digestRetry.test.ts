@@ -12,9 +12,11 @@ import {
 import {
   clock,
   context,
+  createEmailUser,
   listMessages,
   pushRecords,
   readUser,
+  removeNumber,
   sendMessage,
 } from './phoneFixture';
 
@@ -81,7 +83,7 @@ test('sends again on the day after a failed digest', async () => {
   expect(await readDigest(TOMORROW)).toMatchObject({sentState: 'sent'});
 });
 
-test('does not retry after the user opts out', async () => {
+test('cancels the retry after the user opts out', async () => {
   await runFailingJobAt('08:00');
   await pushProfileAt('08:05', {alimtalkOptIn: false});
 
@@ -90,11 +92,22 @@ test('does not retry after the user opts out', async () => {
   expect(sendMessage).not.toHaveBeenCalled();
   expect(await readUser(USER_ID)).toMatchObject({
     nextDigestAt: null,
-    lastDigest: {sentState: 'failed'},
+    lastDigest: {sentState: 'cancelled'},
   });
 });
 
-test('does not retry after the only item is finished', async () => {
+test('cancels the retry after the number is removed', async () => {
+  await createEmailUser(USER_ID);
+  await runFailingJobAt('08:00');
+  await removeNumber(USER_ID);
+
+  await runJobAt('08:15');
+
+  expect(sendMessage).not.toHaveBeenCalled();
+  await expectSentState('cancelled');
+});
+
+test('cancels the retry after the only item is finished', async () => {
   await runFailingJobAt('08:00');
   await pushRecords(USER_ID, [
     buildDueRecord({
@@ -107,6 +120,7 @@ test('does not retry after the only item is finished', async () => {
   await runJobAt('08:15');
 
   expect(sendMessage).not.toHaveBeenCalled();
+  await expectSentState('cancelled');
 });
 
 test('retries after an unrelated profile edit', async () => {

@@ -1,37 +1,34 @@
 import {signInWithCustomToken} from 'firebase/auth';
 import {deleteAccount} from '../../functions/src/account/deleteAccount';
-import {applyProfileWrite} from '../../functions/src/phone/verification';
-import {syncPull} from '../../functions/src/sync/syncHandlers';
+import {rescheduleDigest} from '../../functions/src/digest/rescheduleDigest';
+import {DAY_MS} from '../../lib/Domain/dates';
 import {USER_ID} from '../support/builders';
 import {
+  clock,
   context,
   createEmailUser,
   OTHER_PHONE,
   PHONE,
   pushProfile,
   readUser,
+  removeNumber,
   requestCode,
   verifyCode,
   verifyNumber,
 } from './phoneFixture';
-import {buildCallableRequest, createSignedOutClient} from './support/emulators';
+import {
+  buildCallableRequest,
+  createSignedInClient,
+  createSignedOutClient,
+} from './support/emulators';
 
 async function expectLinkedPhone(userId, expected) {
   const {phoneNumber = null} = await context.auth.getUser(userId);
-  const {verifiedPhone} = await readUser(userId);
-  expect({phoneNumber, verifiedPhone}).toEqual({
+  const {phone} = await readUser(userId);
+  expect({phoneNumber, phone}).toEqual({
     phoneNumber: expected,
-    verifiedPhone: expected,
+    phone: expected,
   });
-}
-
-async function linkAndPushNumber(phone) {
-  await verifyNumber({userId: USER_ID, phone});
-  await pushProfile(USER_ID, {phone});
-}
-
-function pullChanges(since) {
-  return syncPull(context, buildCallableRequest(USER_ID, {since}));
 }
 
 describe('a signed-out caller', () => {
@@ -59,6 +56,13 @@ describe('a signed-out caller', () => {
     expect(await verifyNumber()).toBe(userId);
   });
 
+  test('cannot remove a number', async () => {
+    await expect(removeNumber(null)).rejects.toHaveProperty(
+      'code',
+      'unauthenticated',
+    );
+  });
+
   test('gets no account before entering the code', async () => {
     await requestCode();
 
@@ -71,14 +75,14 @@ describe('an account whose only sign-in method is its number', () => {
 
   beforeEach(async () => {
     userId = await verifyNumber();
-    await pushProfile(userId, {phone: PHONE});
   });
 
-  test('can still sign in after removing the number from its profile', async () => {
-    await pushProfile(userId, {phone: null});
-
-    expect(await readUser(userId)).toMatchObject({verifiedPhone: null});
-    expect(await verifyNumber()).toBe(userId);
+  test('cannot remove the number', async () => {
+    await expect(removeNumber(userId)).rejects.toHaveProperty(
+      'details.reason',
+      'onlySignInMethod',
+    );
+    await expectLinkedPhone(userId, PHONE);
   });
 
   test('signs in with a new number after verifying it', async () => {
@@ -96,7 +100,7 @@ describe('an email account', () => {
   });
 
   test('is opened by phone sign-in once the number is linked', async () => {
-    await linkAndPushNumber(PHONE);
+    await verifyNumber({userId: USER_ID});
 
     expect(await verifyNumber()).toBe(USER_ID);
   });
@@ -116,61 +120,74 @@ describe('an email account', () => {
     await expectLinkedPhone(ownerId, PHONE);
   });
 
-  test.each([
-    ['removed', null],
-    ['changed', OTHER_PHONE],
-  ])('loses the verification when the number is %s', async (_, phone) => {
-    await linkAndPushNumber(PHONE);
-
-    await pushProfile(USER_ID, {phone});
-
-    await expectLinkedPhone(USER_ID, null);
-  });
-
-  test('keeps a verification when a profile without the number arrives late', async () => {
+  test('is no longer opened by the old number after a change', async () => {
     await verifyNumber({userId: USER_ID});
 
-    await pushProfile(USER_ID, {phone: null});
-
-    await expectLinkedPhone(USER_ID, PHONE);
-  });
-
-  test('keeps a verification when a profile with the old number arrives late', async () => {
-    await linkAndPushNumber(PHONE);
     await verifyNumber({userId: USER_ID, phone: OTHER_PHONE});
 
-    await pushProfile(USER_ID, {phone: PHONE});
-
+    expect(await verifyNumber({phone: PHONE})).not.toBe(USER_ID);
     await expectLinkedPhone(USER_ID, OTHER_PHONE);
   });
 
-  test("keeps both the number and a stale device's settings edit", async () => {
-    await linkAndPushNumber(PHONE);
-    const {cursor} = await pullChanges(null);
+  test('is no longer opened by a removed number', async () => {
+    await verifyNumber({userId: USER_ID});
 
-    await pushProfile(USER_ID, {phone: null, reminderLeadDays: 3});
+    await removeNumber(USER_ID);
 
-    await expectLinkedPhone(USER_ID, PHONE);
-    expect((await pullChanges(cursor)).records).toMatchObject([
-      {data: {phone: PHONE, reminderLeadDays: 3}},
-    ]);
+    expect(await verifyNumber()).not.toBe(USER_ID);
   });
 
-  test('can remove a number that the server restored', async () => {
-    await linkAndPushNumber(PHONE);
-    await pushProfile(USER_ID, {phone: null, reminderLeadDays: 3});
+  test('removes its number through the callable', async () => {
+    const {callFunction, userId} = await createSignedInClient();
+    await verifyNumber({userId});
 
-    await pushProfile(USER_ID, {phone: null, reminderLeadDays: 3});
+    await callFunction('removePhone', {});
+
+    await expectLinkedPhone(userId, null);
+  });
+
+  test('can repeat a removal', async () => {
+    await verifyNumber({userId: USER_ID});
+    await removeNumber(USER_ID);
+
+    await removeNumber(USER_ID);
 
     await expectLinkedPhone(USER_ID, null);
   });
 
-  test('is unchanged by a repeated applyProfileWrite', async () => {
+  test('finishes a removal that stopped after unlinking the Auth number', async () => {
     await verifyNumber({userId: USER_ID});
-    await pushProfile(USER_ID, {phone: PHONE, alimtalkOptIn: true});
+    await context.auth.updateUser(USER_ID, {phoneNumber: null});
+
+    await removeNumber(USER_ID);
+
+    await expectLinkedPhone(USER_ID, null);
+  });
+
+  test("keeps its number after a stale device's profile push", async () => {
+    await verifyNumber({userId: USER_ID});
+    clock.now += 7 * DAY_MS;
+
+    await pushProfile(USER_ID, {reminderLeadDays: 3});
+
+    await expectLinkedPhone(USER_ID, PHONE);
+  });
+
+  test("does not regain a removed number from a stale device's profile push", async () => {
+    await verifyNumber({userId: USER_ID});
+    await removeNumber(USER_ID);
+
+    await pushProfile(USER_ID, {alimtalkOptIn: true});
+
+    await expectLinkedPhone(USER_ID, null);
+  });
+
+  test('is unchanged by a repeated rescheduleDigest', async () => {
+    await verifyNumber({userId: USER_ID});
+    await pushProfile(USER_ID, {alimtalkOptIn: true});
     const expected = await readUser(USER_ID);
 
-    await applyProfileWrite(context, USER_ID);
+    await rescheduleDigest(context, USER_ID);
 
     expect(await readUser(USER_ID)).toEqual(expected);
   });
@@ -179,7 +196,7 @@ describe('an email account', () => {
 describe('a deleted account', () => {
   beforeEach(async () => {
     await createEmailUser(USER_ID);
-    await linkAndPushNumber(PHONE);
+    await verifyNumber({userId: USER_ID});
     await deleteAccount(context, buildCallableRequest(USER_ID));
   });
 
@@ -199,8 +216,15 @@ describe('a deleted account', () => {
     );
   });
 
-  test('is not recreated by a late applyProfileWrite', async () => {
-    await applyProfileWrite(context, USER_ID);
+  test('cannot remove a number', async () => {
+    await expect(removeNumber(USER_ID)).rejects.toHaveProperty(
+      'details.reason',
+      'accountDeleted',
+    );
+  });
+
+  test('is not recreated by a late rescheduleDigest', async () => {
+    await rescheduleDigest(context, USER_ID);
 
     expect(await readUser(USER_ID)).toBeUndefined();
   });

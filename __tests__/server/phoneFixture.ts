@@ -1,9 +1,10 @@
 import {Buffer} from 'node:buffer';
+import {rescheduleDigest} from '../../functions/src/digest/rescheduleDigest';
 import {
+  removePhone,
   requestPhoneCode,
   verifyPhoneCode,
 } from '../../functions/src/phone/phoneHandlers';
-import {applyProfileWrite} from '../../functions/src/phone/verification';
 import {getUserReference} from '../../functions/src/shared/firestoreLayout';
 import {syncPush} from '../../functions/src/sync/syncHandlers';
 import {buildProfile, NOW} from '../support/builders';
@@ -72,6 +73,10 @@ export async function verifyNumber(options = {}) {
   return verifyCode(await requestCode(options), options);
 }
 
+export function removeNumber(userId) {
+  return removePhone(context, buildCallableRequest(userId));
+}
+
 export async function createEmailUser(uid) {
   await context.auth.createUser({
     uid,
@@ -84,7 +89,7 @@ export async function pushRecords(userId, records) {
   const {rejections} = await syncPush(
     context,
     buildCallableRequest(userId, {records}),
-    () => applyProfileWrite(context, userId),
+    () => rescheduleDigest(context, userId),
   );
   expect(rejections).toEqual([]);
 }

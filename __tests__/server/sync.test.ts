@@ -96,7 +96,7 @@ describe('two devices', () => {
 
 describe('syncPush', () => {
   test.each([
-    ['verifiedPhone', '+821012345678'],
+    ['phone', '+821012345678'],
     ['role', 'admin'],
     ['plan', 'paid'],
     ['nextDigestAt', 0],

@@ -26,13 +26,12 @@ export async function launchOnboarding() {
   return launchApp(device);
 }
 
-/** A `phone` in `records.profile` is verified on the server. */
+/** `phone` is verified on the server. */
 export async function launchSettings(
-  records = {},
+  {phone = null, ...records} = {},
   device = createTestDevice(),
 ) {
   await seedAccount(device, records);
-  const phone = records.profile?.phone;
   if (phone) {
     device.backend.verifyPhoneCode(USER_ID, {phone, code: PHONE_CODE});
   }

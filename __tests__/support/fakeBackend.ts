@@ -32,8 +32,17 @@ export function createFakeBackend(clock) {
     }
     const account = findAccount('id', userId) ?? owner ?? addAccount({});
     account.phone = phone;
-    syncServer.setAccountStatus(account.id, {verifiedPhone: phone});
+    syncServer.setAccountStatus(account.id, {phone});
     return {customToken: account.id};
+  }
+
+  function removePhone(userId) {
+    const account = findAccount('id', userId);
+    if (account.email === null) {
+      throw new ServerError('onlySignInMethod', 'account.email is null');
+    }
+    account.phone = null;
+    syncServer.setAccountStatus(userId, {phone: null});
   }
 
   function analyseText({text, timezone}) {
@@ -44,5 +53,12 @@ export function createFakeBackend(clock) {
     );
   }
 
-  return {syncServer, addAccount, analyseText, findAccount, verifyPhoneCode};
+  return {
+    syncServer,
+    addAccount,
+    analyseText,
+    findAccount,
+    removePhone,
+    verifyPhoneCode,
+  };
 }

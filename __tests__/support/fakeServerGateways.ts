@@ -59,6 +59,7 @@ export function createFakeServerGateways(backend, isOnline) {
     verifyPhoneCode: requireNetwork(request =>
       backend.verifyPhoneCode(getUserId(), request),
     ),
+    removePhone: requireNetwork(() => backend.removePhone(getUserId())),
     deleteAccount: requireNetwork(() => syncServer.deleteUser(getUserId())),
   };
 

@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import type {OnboardingAnswers} from '../../lib/Domain/Account/onboarding';
 import {formatMobileNumber} from '../../lib/Domain/Input/phone';
+import {useAccountStatus} from '../../lib/Hooks/useAccountStatus';
 import {useLocalizer} from '../../lib/Hooks/useLocalizer';
 import {Card} from '../Common/Card';
 import {Checkbox} from '../Form/Checkbox';
@@ -15,10 +16,11 @@ import {PhoneSheet} from './PhoneSheet';
 /** The number, consent and send time in the onboarding form. Consent needs a verified number. */
 export function OnboardingDigestCard(): ReactElement {
   const {t} = useLocalizer();
+  const {phone} = useAccountStatus();
   const {control, setValue} = useFormContext<OnboardingAnswers>();
-  const [phone, alimtalkOptIn, summaryTime] = useWatch({
+  const [alimtalkOptIn, summaryTime] = useWatch({
     control,
-    name: ['phone', 'alimtalkOptIn', 'summaryTime'],
+    name: ['alimtalkOptIn', 'summaryTime'],
   });
   const [sheetTrigger, setSheetTrigger] = useState<'row' | 'consent' | null>(
     null,
@@ -32,8 +34,7 @@ export function OnboardingDigestCard(): ReactElement {
     }
   }
 
-  function writePhone(verifiedPhone: string): void {
-    setValue('phone', verifiedPhone);
+  function applyPendingConsent(): void {
     if (sheetTrigger === 'consent') {
       setValue('alimtalkOptIn', true);
     }
@@ -59,7 +60,7 @@ export function OnboardingDigestCard(): ReactElement {
       <DigestConsentText />
       {sheetTrigger && (
         <PhoneSheet
-          writePhone={writePhone}
+          onVerified={applyPendingConsent}
           onClose={() => setSheetTrigger(null)}
         />
       )}

@@ -1,28 +1,27 @@
 import type {ReactElement} from 'react';
 import {useLocalizer} from '../../lib/Hooks/useLocalizer';
 import {usePhoneVerification} from '../../lib/Hooks/usePhoneVerification';
-import {useSyncWithTimeout} from '../../lib/Hooks/useSyncWithTimeout';
+import {useSession} from '../../lib/Hooks/useSession';
 import {Button} from '../Common/Button';
 import {ScrollBody} from '../Common/ScrollBody';
 import {Sheet} from '../Modals/Sheet';
 import {PhoneVerificationFields} from './PhoneVerificationFields';
 
 interface PhoneSheetProps {
-  writePhone(phone: string): void | Promise<void>;
+  onVerified?(): void;
   onClose(): void;
 }
 
 /** Links a number to the signed-in account. */
 export function PhoneSheet({
-  writePhone,
+  onVerified,
   onClose,
 }: PhoneSheetProps): ReactElement {
   const {t} = useLocalizer();
-  const syncWithTimeout = useSyncWithTimeout();
+  const {sync} = useSession();
   const verification = usePhoneVerification(async ({phone}) => {
-    await writePhone(phone);
-    // The number shows as verified only after a pull has returned it.
-    await syncWithTimeout();
+    await sync.setAccountPhone(phone);
+    onVerified?.();
     onClose();
   });
 

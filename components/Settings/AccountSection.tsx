@@ -5,10 +5,10 @@ import type {ReactElement} from 'react';
 import {useLocalizer} from '../../lib/Hooks/useLocalizer';
 import {useProfile} from '../../lib/Hooks/useRecords';
 import {useSession} from '../../lib/Hooks/useSession';
+import {PhoneSheet} from '../Account/PhoneSheet';
 import {ListRow} from '../Common/ListRow';
 import {NameSheet} from './NameSheet';
 import {PhoneRow} from './PhoneRow';
-import {ProfilePhoneSheet} from './ProfilePhoneSheet';
 import {SettingRow} from './SettingRow';
 import {SettingsSection} from './SettingsSection';
 
@@ -40,7 +40,7 @@ export function AccountSection(): ReactElement {
         <NameSheet onClose={() => setIsNameSheetOpen(false)} />
       )}
       {isPhoneSheetOpen && (
-        <ProfilePhoneSheet onClose={() => setIsPhoneSheetOpen(false)} />
+        <PhoneSheet onClose={() => setIsPhoneSheetOpen(false)} />
       )}
     </SettingsSection>
   );

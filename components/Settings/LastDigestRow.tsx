@@ -17,6 +17,7 @@ const TONE_BY_STATE: Record<DigestSentState, Tone> = {
   queued: 'neutral',
   sent: 'success',
   failed: 'warning',
+  cancelled: 'neutral',
 };
 
 export function LastDigestRow({result}: LastDigestRowProps): ReactElement {

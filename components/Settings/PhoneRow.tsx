@@ -1,19 +1,13 @@
 import {faMobileScreen} from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import {faTrash} from '@fortawesome/free-solid-svg-icons/faTrash';
 import type {ReactElement} from 'react';
-import {
-  canRemovePhone,
-  removePhone,
-} from '../../lib/Domain/Account/phoneRemoval';
-import {isPhoneVerified} from '../../lib/Domain/accountStatus';
+import {ActivityIndicator} from 'react-native';
 import {formatMobileNumber} from '../../lib/Domain/Input/phone';
-import {joinLabels} from '../../lib/Helpers/labels';
 import {useAccountStatus} from '../../lib/Hooks/useAccountStatus';
-import {useFeedback} from '../../lib/Hooks/useFeedback';
 import {useLocalizer} from '../../lib/Hooks/useLocalizer';
-import {useProfile} from '../../lib/Hooks/useRecords';
-import {useSave} from '../../lib/Hooks/useSave';
+import {usePhoneRemoval} from '../../lib/Hooks/usePhoneRemoval';
 import {useSession} from '../../lib/Hooks/useSession';
+import {useTheme} from '../../lib/Hooks/useTheme';
 import {layout} from '../../styles/layout';
 import {IconButton} from '../Common/IconButton';
 import {SettingRow} from './SettingRow';
@@ -22,49 +16,40 @@ interface PhoneRowProps {
   onPress(): void;
 }
 
-export function PhoneRow({onPress}: PhoneRowProps): ReactElement {
-  const {editor, user} = useSession();
-  const {askConfirmation} = useFeedback();
+function RemovePhoneButton(): ReactElement {
   const {t} = useLocalizer();
-  const profile = useProfile();
-  const isVerified = isPhoneVerified(profile, useAccountStatus());
-  const save = useSave();
+  const {colors} = useTheme();
+  const {isRemoving, requestRemoval} = usePhoneRemoval();
 
-  async function requestRemoval(): Promise<void> {
-    const isConfirmed = await askConfirmation({
-      title: t('account.phone.removeTitle'),
-      message: t('account.phone.removeMessage'),
-      confirmLabel: t('account.phone.removeConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await save(editor.updateProfile(removePhone));
-    }
-  }
+  return isRemoving ? (
+    <ActivityIndicator
+      aria-label={t('account.phone.removing')}
+      color={colors.primary}
+    />
+  ) : (
+    <IconButton
+      icon={faTrash}
+      label={t('account.phone.remove')}
+      size={14}
+      onPress={requestRemoval}
+      style={layout.trailingIconButton}
+    />
+  );
+}
+
+export function PhoneRow({onPress}: PhoneRowProps): ReactElement {
+  const {user} = useSession();
+  const {phone} = useAccountStatus();
+  const {t} = useLocalizer();
+  // Without an email address, the number is the account's only sign-in method.
+  const canRemovePhone = phone !== null && user.email !== null;
 
   return (
     <SettingRow
       icon={faMobileScreen}
       title={t('account.phone.label')}
-      value={
-        profile.phone === null
-          ? t('account.phone.add')
-          : joinLabels([
-              formatMobileNumber(profile.phone),
-              isVerified ? null : t('account.phone.unverified'),
-            ])
-      }
-      action={
-        canRemovePhone(profile, user.email) ? (
-          <IconButton
-            icon={faTrash}
-            label={t('account.phone.remove')}
-            size={14}
-            onPress={requestRemoval}
-            style={layout.trailingIconButton}
-          />
-        ) : undefined
-      }
+      value={phone ? formatMobileNumber(phone) : t('account.phone.add')}
+      action={canRemovePhone ? <RemovePhoneButton /> : undefined}
       onPress={onPress}
     />
   );

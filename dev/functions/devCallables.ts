@@ -49,7 +49,7 @@ export const devRunDigest = onCall(
   async (): Promise<DevRunDigestResponse> => {
     const context = await loadDevContext();
     await markSubscribersDue(context);
-    return sendDigests(context, createOutboxSender('digest'));
+    return sendDigests(context, () => createOutboxSender('digest'));
   },
 );
 

@@ -12,6 +12,7 @@ export const {
   analyseText,
   deleteAccount,
   purgeDeletedRecords,
+  removePhone,
   requestPhoneCode,
   sendDigest,
   syncPull,

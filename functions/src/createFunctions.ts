@@ -13,12 +13,16 @@ import type {
 import {FUNCTIONS_REGION} from '../../lib/Domain/functionsRegion';
 import type {ServerApi} from '../../types/server';
 import {deleteAccount} from './account/deleteAccount';
+import {rescheduleDigest} from './digest/rescheduleDigest';
 import {sendDigests} from './digest/sendDigests';
 import type {MessageSender} from './messaging/messageSender';
 import {analyseText} from './notices/analyseText';
 import type {NoticeExtractor} from './notices/noticeExtractor';
-import {requestPhoneCode, verifyPhoneCode} from './phone/phoneHandlers';
-import {applyProfileWrite} from './phone/verification';
+import {
+  removePhone,
+  requestPhoneCode,
+  verifyPhoneCode,
+} from './phone/phoneHandlers';
 import type {ServerContext} from './shared/serverContext';
 import {purgeDeletedRecords} from './sync/purgeDeletedRecords';
 import {syncPull, syncPush} from './sync/syncHandlers';
@@ -88,7 +92,7 @@ export function createFunctions({
     ),
     syncPull: defineCallable({}, syncPull),
     syncPush: defineCallable({}, (context, request) =>
-      syncPush(context, request, userId => applyProfileWrite(context, userId)),
+      syncPush(context, request, userId => rescheduleDigest(context, userId)),
     ),
     requestPhoneCode: defineCallable({secrets}, (context, request) =>
       requestPhoneCode(
@@ -101,9 +105,10 @@ export function createFunctions({
     verifyPhoneCode: defineCallable({secrets}, (context, request) =>
       verifyPhoneCode(context, getPhoneHashKey(), request),
     ),
+    removePhone: defineCallable({}, removePhone),
     deleteAccount: defineCallable({timeoutSeconds: 300}, deleteAccount),
     sendDigest: defineJob({schedule: '* * * * *', secrets}, context =>
-      sendDigests(context, getDigestSender()),
+      sendDigests(context, getDigestSender),
     ),
     purgeDeletedRecords: defineJob(
       {schedule: '0 4 * * *', timeZone: 'Asia/Seoul'},

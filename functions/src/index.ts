@@ -45,6 +45,7 @@ export const {
   analyseText,
   deleteAccount,
   purgeDeletedRecords,
+  removePhone,
   requestPhoneCode,
   sendDigest,
   syncPull,

@@ -11,6 +11,7 @@ const TIMEOUT_MS_BY_FUNCTION: Record<keyof ServerApi, number> = {
   syncPush: 60_000,
   requestPhoneCode: SIGN_IN_TIMEOUT_MS,
   verifyPhoneCode: SIGN_IN_TIMEOUT_MS,
+  removePhone: 30_000,
   deleteAccount: 120_000,
 };
 
@@ -54,6 +55,7 @@ export function createServerApi({auth, functions}: FirebaseClient): ServerApi {
     syncPush: request => callFunction('syncPush', request),
     requestPhoneCode: request => callFunction('requestPhoneCode', request),
     verifyPhoneCode: request => callFunction('verifyPhoneCode', request),
+    removePhone: () => callFunction('removePhone', {}),
     deleteAccount: () => callFunction('deleteAccount', {}),
   };
 }

@@ -1,7 +1,7 @@
 import type {LocalDate} from './dates';
-import type {Profile} from './profile';
 
-export type DigestSentState = 'queued' | 'sent' | 'failed';
+/** `cancelled`: the user unsubscribed or finished every item before the retry. */
+export type DigestSentState = 'queued' | 'sent' | 'failed' | 'cancelled';
 
 export interface DigestResult {
   date: LocalDate;
@@ -10,18 +10,12 @@ export interface DigestResult {
 
 /** Written only by the server; the app receives it with every pull. */
 export interface AccountStatus {
-  verifiedPhone: string | null;
+  /** E.164. Only `verifyPhoneCode` stores a number, so it is always verified. */
+  phone: string | null;
   lastDigest: DigestResult | null;
 }
 
 export const EMPTY_ACCOUNT_STATUS: AccountStatus = {
-  verifiedPhone: null,
+  phone: null,
   lastDigest: null,
 };
-
-export function isPhoneVerified(
-  profile: Pick<Profile, 'phone'>,
-  account: Pick<AccountStatus, 'verifiedPhone'>,
-): boolean {
-  return profile.phone !== null && profile.phone === account.verifiedPhone;
-}

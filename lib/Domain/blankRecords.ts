@@ -110,7 +110,6 @@ export function createBlankProfile(
   return {
     ...fields,
     displayName: '',
-    phone: null,
     alimtalkOptIn: false,
     alimtalkConsentedAt: null,
     summaryTime: DEFAULT_SUMMARY_TIME,

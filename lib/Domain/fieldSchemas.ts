@@ -46,5 +46,3 @@ export const webUrlSchema =
   type(/^https?:\/\/\S+$/).atMostLength(MAX_URL_LENGTH);
 
 export const amountSchema = type('number.integer >= 0').atMost(MAX_AMOUNT_KRW);
-
-export const e164PhoneSchema = type(/^\+[1-9]\d{6,14}$/);

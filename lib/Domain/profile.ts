@@ -1,7 +1,6 @@
 import {type} from 'arktype';
 import {
   dateSchema,
-  e164PhoneSchema,
   idSchema,
   nameSchema,
   timeSchema,
@@ -17,8 +16,6 @@ export const profileSchema = type({
   /** The Firebase uid. */
   id: idSchema,
   displayName: nameSchema,
-  /** Verified only while it equals the server's `AccountStatus.verifiedPhone`. */
-  phone: e164PhoneSchema.or('null'),
   alimtalkOptIn: 'boolean',
   alimtalkConsentedAt: timestampSchema.or('null'),
   summaryTime: timeSchema,

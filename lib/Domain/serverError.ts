@@ -8,6 +8,7 @@ export const SERVER_REFUSAL_REASONS = [
   'codeExpired',
   'tooManyAttempts',
   'phoneInUse',
+  'onlySignInMethod',
 ] as const;
 
 export type ServerRefusalReason = (typeof SERVER_REFUSAL_REASONS)[number];

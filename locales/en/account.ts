@@ -51,8 +51,8 @@ export const account: typeof ko.account = {
     resendIn: 'Resend in {{secondCount}}s',
     change: 'Change number',
     add: 'Add a number',
-    unverified: 'Not verified',
     remove: 'Remove number',
+    removing: 'Removing number',
     removeTitle: 'Remove your number?',
     removeMessage:
       "The morning message stops, and you'll sign in with your email only.",
@@ -68,6 +68,8 @@ export const account: typeof ko.account = {
       'Enter a mobile number. Outside Korea, start with + and the country code.',
     invalidRequest:
       "That request wasn't accepted. Update the app and try again.",
+    onlySignInMethod:
+      "This number is your only way to sign in, so it can't be removed. You can change it instead.",
     phoneInUse:
       'Another account uses this number. Change the number, or sign out and sign in with it.',
     quotaExceeded: "You've reached today's limit. Try again tomorrow.",

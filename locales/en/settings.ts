@@ -74,6 +74,7 @@ export const settings: typeof ko.settings = {
       queued: 'Sending',
       sent: 'Sent',
       failed: 'Not sent',
+      cancelled: 'Cancelled',
     },
     preview: "Preview of today's message",
     example: 'Example message',

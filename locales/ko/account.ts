@@ -50,8 +50,8 @@ export const account = {
     resendIn: '{{secondCount}}초 뒤 다시 받기',
     change: '번호 바꾸기',
     add: '번호 등록하기',
-    unverified: '인증 필요',
     remove: '번호 삭제',
+    removing: '번호 삭제 중',
     removeTitle: '휴대폰 번호를 삭제할까요?',
     removeMessage:
       '아침 알림이 꺼지고, 앞으로는 이메일로만 로그인할 수 있어요.',
@@ -67,6 +67,8 @@ export const account = {
       '휴대폰 번호를 확인해 주세요. 해외 번호는 +와 국가번호부터 입력해 주세요.',
     invalidRequest:
       '요청을 처리하지 못했어요. 앱을 업데이트한 뒤 다시 시도해 주세요.',
+    onlySignInMethod:
+      '이 번호로만 로그인할 수 있어서 삭제할 수 없어요. 다른 번호로 바꿀 수는 있어요.',
     phoneInUse:
       '다른 계정에서 쓰는 번호예요. 번호를 바꾸거나, 로그아웃한 뒤 이 번호로 로그인해 주세요.',
     quotaExceeded: '오늘 쓸 수 있는 횟수를 다 썼어요. 내일 다시 시도해 주세요.',

@@ -71,6 +71,7 @@ export const settings = {
       queued: '보내는 중',
       sent: '보냈어요',
       failed: '보내지 못했어요',
+      cancelled: '발송을 취소했어요',
     },
     preview: '오늘 알림 미리보기',
     example: '알림 예시',

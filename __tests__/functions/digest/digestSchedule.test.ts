@@ -10,8 +10,8 @@ function getSeoulInstant(day, time) {
 
 function computeSchedule({now, user = {}, profile = {}}) {
   return getNextDigestAt(
-    {verifiedPhone: PHONE, lastDigest: null, ...user},
-    buildProfile({phone: PHONE, alimtalkOptIn: true, ...profile}),
+    {phone: PHONE, lastDigest: null, ...user},
+    buildProfile({alimtalkOptIn: true, ...profile}),
     now,
   );
 }
@@ -28,8 +28,7 @@ test.each([
 
 test.each([
   ['without consent', {profile: {alimtalkOptIn: false}}],
-  ['without a verified number', {user: {verifiedPhone: null}}],
-  ['when another number is verified', {user: {verifiedPhone: '+821087654321'}}],
+  ['without a number', {user: {phone: null}}],
 ])('schedules nothing %s', (_, overrides) => {
   expect(
     computeSchedule({now: getSeoulInstant(12, '07:00'), ...overrides}),

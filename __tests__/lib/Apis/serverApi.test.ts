@@ -41,6 +41,7 @@ test('sends a refreshed ID token and returns the result', async () => {
 test.each([
   ['requestPhoneCode', 10_000],
   ['verifyPhoneCode', 10_000],
+  ['removePhone', 30_000],
   ['analyseText', 55_000],
   ['syncPull', 60_000],
   ['syncPush', 60_000],

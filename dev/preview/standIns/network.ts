@@ -52,6 +52,7 @@ export function addOfflineFailures(
     api: {
       analyseText: requireOnline(api.analyseText),
       deleteAccount: requireOnline(api.deleteAccount),
+      removePhone: requireOnline(api.removePhone),
       requestPhoneCode: requireOnline(api.requestPhoneCode),
       syncPull: requireOnline(api.syncPull),
       syncPush: requireOnline(api.syncPush),

@@ -17,9 +17,9 @@ import {
 } from '../shared/firestoreLayout';
 import type {ServerContext} from '../shared/serverContext';
 import {closeDigest, getDigestReference} from './digestDocuments';
-import type {DailyDigest} from './digestDocuments';
-import {getFollowingSendAt, getSendAt, isSubscribed} from './digestSchedule';
-import type {SubscriberProfile} from './digestSchedule';
+import type {DailyDigest, FinalSentState} from './digestDocuments';
+import {getFollowingSendAt, getSendAt, getSubscriber} from './digestSchedule';
+import type {Subscriber} from './digestSchedule';
 
 export const DIGEST_RETRY_DELAY_MS = 15 * MINUTE_MS;
 export const MAX_DIGEST_ATTEMPT_COUNT = 2;
@@ -63,17 +63,17 @@ async function loadDigestMessage(
 /** Writes nothing and returns `null` when no item is due on `date`. */
 async function queueAttempt(
   {firestore, transaction, state, now}: ClaimContext,
-  profile: SubscriberProfile,
+  subscriber: Subscriber,
   date: LocalDate,
   attemptCount: number,
 ): Promise<DigestClaim | null> {
-  const content = await loadDigestMessage(firestore, profile, date);
+  const content = await loadDigestMessage(firestore, subscriber, date);
   if (content === null) {
     return null;
   }
 
   const digest: DailyDigest = {
-    userId: profile.id,
+    userId: subscriber.id,
     date,
     lines: content.lines,
     sentState: 'queued',
@@ -88,7 +88,7 @@ async function queueAttempt(
     nextDigestAt: now + DIGEST_RETRY_DELAY_MS,
   });
 
-  const {phone, language} = profile;
+  const {phone, language} = subscriber;
   const button = {
     label: getTranslator(language)('digest.button'),
     url: HOME_URL,
@@ -107,19 +107,20 @@ async function claimFirstAttempt(
     return null;
   }
 
-  if (!isSubscribed(profile, user)) {
+  const subscriber = getSubscriber(profile, user);
+  if (subscriber === null) {
     return skipUntil(null);
   }
-  const today = getZonedDate(now, profile.timezone);
-  const sendAt = getSendAt(profile, today);
+  const today = getZonedDate(now, subscriber.timezone);
+  const sendAt = getSendAt(subscriber, today);
   if (now < sendAt) {
     return skipUntil(sendAt);
   }
   const existing = await transaction.get(getDigestReference(state, today));
   const claim = existing.exists
     ? null
-    : await queueAttempt(context, profile, today, 1);
-  return claim ?? skipUntil(getFollowingSendAt(profile, today));
+    : await queueAttempt(context, subscriber, today, 1);
+  return claim ?? skipUntil(getFollowingSendAt(subscriber, today));
 }
 
 /** The retry of a late-evening digest may run shortly after midnight, but no later. */
@@ -142,20 +143,22 @@ async function claimRetry(
   digest: DailyDigest,
 ): Promise<DigestClaim | null> {
   const {transaction, state, now} = context;
-  const {user, profile} = state;
-  const claim =
-    isSubscribed(profile, user) && canRetry(digest, profile, now)
-      ? await queueAttempt(
-          context,
-          profile,
-          digest.date,
-          digest.attemptCount + 1,
-        )
-      : null;
-  if (claim === null) {
-    closeDigest(transaction, state, digest, null);
+  const subscriber = getSubscriber(state.profile, state.user);
+
+  function skipRetry(sentState: FinalSentState): null {
+    closeDigest(transaction, state, digest, sentState);
+    return null;
   }
-  return claim;
+
+  if (subscriber === null) {
+    return skipRetry('cancelled');
+  }
+  if (!canRetry(digest, subscriber, now)) {
+    return skipRetry('failed');
+  }
+  const {date, attemptCount} = digest;
+  const claim = await queueAttempt(context, subscriber, date, attemptCount + 1);
+  return claim ?? skipRetry('cancelled');
 }
 
 async function readQueuedDigest({

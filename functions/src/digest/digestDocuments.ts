@@ -3,11 +3,15 @@ import type {
   Timestamp as FirestoreTimestamp,
   Transaction,
 } from 'firebase-admin/firestore';
-import type {DigestResult} from '../../../lib/Domain/accountStatus';
+import type {
+  DigestResult,
+  DigestSentState,
+} from '../../../lib/Domain/accountStatus';
 import type {LocalDate} from '../../../lib/Domain/dates';
 import type {AccountState} from '../messaging/accountState';
-import type {SendReceipt} from '../messaging/messageSender';
-import {getFollowingSendAt, isSubscribed} from './digestSchedule';
+import {getFollowingSendAt, getSubscriber} from './digestSchedule';
+
+export type FinalSentState = Exclude<DigestSentState, 'queued'>;
 
 /** `users/{uid}/digests/{date}`. */
 export interface DailyDigest extends DigestResult {
@@ -27,25 +31,18 @@ export function getDigestReference(
     .doc(date) as DocumentReference<DailyDigest>;
 }
 
-/** Marks `digest` sent, or failed when `receipt` is `null`, and schedules the next day. */
+/** Stores `digest` with its final `sentState` and schedules the next day. */
 export function closeDigest(
   transaction: Transaction,
   state: AccountState,
   digest: DailyDigest,
-  receipt: SendReceipt | null,
+  sentState: FinalSentState,
 ): void {
-  const {userReference, user, profile} = state;
   const {date} = digest;
-  const sentState = receipt ? 'sent' : 'failed';
-  transaction.set(getDigestReference(state, date), {
-    ...digest,
-    ...receipt,
-    sentState,
-  });
-  transaction.update(userReference, {
+  const subscriber = getSubscriber(state.profile, state.user);
+  transaction.set(getDigestReference(state, date), {...digest, sentState});
+  transaction.update(state.userReference, {
     lastDigest: {date, sentState},
-    nextDigestAt: isSubscribed(profile, user)
-      ? getFollowingSendAt(profile, date)
-      : null,
+    nextDigestAt: subscriber ? getFollowingSendAt(subscriber, date) : null,
   });
 }

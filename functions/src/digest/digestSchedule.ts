@@ -1,4 +1,3 @@
-import {isPhoneVerified} from '../../../lib/Domain/accountStatus';
 import type {AccountStatus} from '../../../lib/Domain/accountStatus';
 import {
   getZonedDate,
@@ -10,17 +9,14 @@ import type {LocalDate, Timestamp} from '../../../lib/Domain/dates';
 import type {Profile} from '../../../lib/Domain/profile';
 import type {UserDocument} from '../shared/firestoreLayout';
 
-export type SubscriberProfile = Profile & {phone: string};
+export type Subscriber = Profile & {phone: string};
 
-export function isSubscribed(
+/** Returns `null` unless the user has both consent and a number. */
+export function getSubscriber(
   profile: Profile | null,
-  account: AccountStatus,
-): profile is SubscriberProfile {
-  return (
-    profile !== null &&
-    profile.alimtalkOptIn &&
-    isPhoneVerified(profile, account)
-  );
+  {phone}: AccountStatus,
+): Subscriber | null {
+  return profile?.alimtalkOptIn && phone !== null ? {...profile, phone} : null;
 }
 
 export function getSendAt(profile: Profile, date: LocalDate): Timestamp {
@@ -34,7 +30,7 @@ export function getFollowingSendAt(
   return getSendAt(profile, shiftDate(date, 1));
 }
 
-/** The value of `nextDigestAt` after a change to the profile or the verification. */
+/** The value of `nextDigestAt` after a change to the profile or the number. */
 export function getNextDigestAt(
   user: UserDocument & AccountStatus,
   profile: Profile | null,
@@ -45,17 +41,18 @@ export function getNextDigestAt(
   if (user.lastDigest?.sentState === 'queued') {
     return scheduledAt;
   }
-  if (!isSubscribed(profile, user)) {
+  const subscriber = getSubscriber(profile, user);
+  if (subscriber === null) {
     return null;
   }
 
-  const today = getZonedDate(now, profile.timezone);
-  const sendAt = getSendAt(profile, today);
+  const today = getZonedDate(now, subscriber.timezone);
+  const sendAt = getSendAt(subscriber, today);
   const isTodayPending =
     scheduledAt !== null &&
-    getZonedDate(scheduledAt, profile.timezone) <= today;
+    getZonedDate(scheduledAt, subscriber.timezone) <= today;
   const hasSendMinutePassed = now >= sendAt + MINUTE_MS;
   return isTodayPending || !hasSendMinutePassed
     ? sendAt
-    : getFollowingSendAt(profile, today);
+    : getFollowingSendAt(subscriber, today);
 }

@@ -8,7 +8,7 @@ import {getUsersCollection} from '../shared/firestoreLayout';
 import type {ServerContext} from '../shared/serverContext';
 import {claimDigest, MAX_DIGEST_ATTEMPT_COUNT} from './claimDigest';
 import {closeDigest} from './digestDocuments';
-import type {DailyDigest} from './digestDocuments';
+import type {DailyDigest, FinalSentState} from './digestDocuments';
 
 export interface DigestRunOptions {
   pageSize: number;
@@ -29,14 +29,14 @@ export interface DigestRunSummary {
 async function recordResult(
   firestore: Firestore,
   digest: DailyDigest,
-  receipt: SendReceipt | null,
+  sentState: FinalSentState,
 ): Promise<void> {
   await runAccountTransaction(
     firestore,
     digest.userId,
     async (transaction, state) => {
       if (!state.deletionMarker.exists) {
-        closeDigest(transaction, state, digest, receipt);
+        closeDigest(transaction, state, digest, sentState);
       }
     },
   );
@@ -45,7 +45,7 @@ async function recordResult(
 /** Returns `false` when there was nothing to send, and rejects when the send fails. */
 async function sendUserDigest(
   context: ServerContext,
-  sender: MessageSender,
+  getSender: () => MessageSender,
   userId: string,
 ): Promise<boolean> {
   const claim = await claimDigest(context, userId);
@@ -55,14 +55,14 @@ async function sendUserDigest(
 
   let receipt: SendReceipt;
   try {
-    receipt = await sender.sendMessage(claim.message);
+    receipt = await getSender().sendMessage(claim.message);
   } catch (error) {
     if (claim.digest.attemptCount >= MAX_DIGEST_ATTEMPT_COUNT) {
-      await recordResult(context.firestore, claim.digest, null);
+      await recordResult(context.firestore, claim.digest, 'failed');
     }
     throw error;
   }
-  await recordResult(context.firestore, claim.digest, receipt);
+  await recordResult(context.firestore, {...claim.digest, ...receipt}, 'sent');
   return true;
 }
 
@@ -86,16 +86,17 @@ async function* listDueUserIdPages(
   }
 }
 
+/** Calls `getSender` only for a message, so that an idle run needs no sender settings. */
 export async function sendDigests(
   context: ServerContext,
-  sender: MessageSender,
+  getSender: () => MessageSender,
   {pageSize, concurrency}: DigestRunOptions = DIGEST_RUN_OPTIONS,
 ): Promise<DigestRunSummary> {
   const summary = {sentCount: 0, skippedCount: 0, failedCount: 0};
 
   async function processUser(userId: string): Promise<void> {
     try {
-      const isSent = await sendUserDigest(context, sender, userId);
+      const isSent = await sendUserDigest(context, getSender, userId);
       summary[isSent ? 'sentCount' : 'skippedCount'] += 1;
     } catch (error) {
       summary.failedCount += 1;

@@ -6,7 +6,6 @@ import type {
 } from 'firebase-admin/firestore';
 import {EMPTY_ACCOUNT_STATUS} from '../../../lib/Domain/accountStatus';
 import type {AccountStatus} from '../../../lib/Domain/accountStatus';
-import type {Timestamp} from '../../../lib/Domain/dates';
 import type {Profile} from '../../../lib/Domain/profile';
 import {
   getDeletionMarkerReference,
@@ -16,22 +15,10 @@ import {
 } from '../shared/firestoreLayout';
 import type {RecordDocument, UserDocument} from '../shared/firestoreLayout';
 
-export interface PhoneVerification {
-  verifiedAt: Timestamp;
-  /** The profile's number before the verification. */
-  previousPhone: string | null;
-  /** Of the last profile that held the verified number; `null` until one arrives. */
-  settingsHash: string | null;
-}
-
-export interface MessagingUserDocument extends UserDocument {
-  phoneVerification?: PhoneVerification | null;
-}
-
-/** What verification and the digest decide on. */
+/** The documents that the digest and its schedule depend on. */
 export interface AccountState {
-  userReference: DocumentReference<MessagingUserDocument>;
-  user: MessagingUserDocument & AccountStatus;
+  userReference: DocumentReference<UserDocument>;
+  user: UserDocument & AccountStatus;
   profile: Profile | null;
   deletionMarker: DocumentSnapshot;
 }

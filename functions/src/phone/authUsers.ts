@@ -39,14 +39,20 @@ export async function linkAuthPhone(
   }
 }
 
-/** An account without an email address keeps `phone`, which is its only sign-in method. */
 export async function unlinkAuthPhone(
   auth: Auth,
   userId: string,
-  phone: string,
 ): Promise<void> {
   const {email, phoneNumber} = await auth.getUser(userId);
-  if (phoneNumber === phone && email !== undefined) {
-    await auth.updateUser(userId, {phoneNumber: null});
+  if (phoneNumber === undefined) {
+    return;
   }
+  if (email === undefined) {
+    throw createRefusal(
+      'failed-precondition',
+      'onlySignInMethod',
+      'phone is the only sign-in method of an account without an email address',
+    );
+  }
+  await auth.updateUser(userId, {phoneNumber: null});
 }

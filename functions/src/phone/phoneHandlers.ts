@@ -20,14 +20,18 @@ import {
   requireActiveUserId,
 } from '../shared/requestGuards';
 import type {ServerContext} from '../shared/serverContext';
-import {getOrCreatePhoneUser, linkAuthPhone} from './authUsers';
+import {
+  getOrCreatePhoneUser,
+  linkAuthPhone,
+  unlinkAuthPhone,
+} from './authUsers';
 import {getCallerAddress} from './callerAddress';
 import {
   allowImmediateResend,
   consumePhoneCode,
   issuePhoneCode,
 } from './phoneCodes';
-import {recordVerification} from './verification';
+import {storePhone} from './storePhone';
 
 const phoneSchema = type('string').atMostLength(MAX_NAME_LENGTH);
 
@@ -115,6 +119,17 @@ export async function verifyPhoneCode(
     signedInUserId === null
       ? await getOrCreatePhoneUser(auth, phone)
       : await linkAuthPhone(auth, signedInUserId, phone);
-  await recordVerification(context, uid, phone);
+  await storePhone(context, uid, phone);
   return {customToken: await auth.createCustomToken(uid)};
+}
+
+/** Idempotent, so that a repeated call finishes a partial removal. */
+export async function removePhone(
+  context: ServerContext,
+  request: Pick<CallableRequest, 'auth'>,
+): Promise<void> {
+  const userId = await requireActiveUserId(context, request);
+  // Auth first: the app must not show the number as removed while it still signs in.
+  await unlinkAuthPhone(context.auth, userId);
+  await storePhone(context, userId, null);
 }

@@ -22,7 +22,7 @@ export function pullRecords(
 ): Promise<SyncPullResponse> {
   return repository.readSnapshot<SyncPullResponse>(userId, async snapshot => {
     const {user} = snapshot;
-    const {purgedSequence, verifiedPhone, lastDigest} = user;
+    const {purgedSequence, phone, lastDigest} = user;
     const start = since ?? {sequence: 0, purgedSequence};
     if (isResetRequired(start, user)) {
       return {resetRequired: true};
@@ -51,7 +51,7 @@ export function pullRecords(
         start.purgedSequence < purgedSequence
           ? await snapshot.listDeletedKeys()
           : null,
-      account: {verifiedPhone, lastDigest},
+      account: {phone, lastDigest},
     };
   });
 }

@@ -1,4 +1,3 @@
-import {isPhoneVerified} from '../accountStatus';
 import type {AccountStatus} from '../accountStatus';
 import type {Timestamp} from '../dates';
 import type {Profile} from '../profile';
@@ -12,7 +11,7 @@ export function getDigestSubscription(
   if (!profile.alimtalkOptIn) {
     return 'off';
   }
-  return isPhoneVerified(profile, account) ? 'on' : 'needsPhone';
+  return account.phone === null ? 'needsPhone' : 'on';
 }
 
 /** A `consentedAt` of `null` withdraws the consent. */

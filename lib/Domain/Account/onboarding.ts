@@ -5,21 +5,15 @@ import {setDigestConsent} from './digestSubscription';
 
 export type OnboardingAnswers = Pick<
   Profile,
-  'displayName' | 'phone' | 'alimtalkOptIn' | 'summaryTime' | 'weddingEnabled'
+  'displayName' | 'alimtalkOptIn' | 'summaryTime' | 'weddingEnabled'
 >;
 
-/** `verifiedPhone` is set after a phone sign-in, which needs no second verification. */
-export function createDefaultAnswers(
-  verifiedPhone: string | null,
-): OnboardingAnswers {
-  return {
-    displayName: '',
-    phone: verifiedPhone,
-    alimtalkOptIn: false,
-    summaryTime: DEFAULT_SUMMARY_TIME,
-    weddingEnabled: false,
-  };
-}
+export const DEFAULT_ONBOARDING_ANSWERS: OnboardingAnswers = {
+  displayName: '',
+  alimtalkOptIn: false,
+  summaryTime: DEFAULT_SUMMARY_TIME,
+  weddingEnabled: false,
+};
 
 export function applyOnboardingAnswers(
   profile: Profile,

@@ -20,8 +20,6 @@ export type Edit<Item> = (current: Item) => Item;
 
 /** The only path for user edits. Each promise resolves once the edit is in storage. */
 export interface RecordEditor {
-  /** Resolves with the new campaign's id. */
-  createCampaign(edit: Edit<Campaign>): Promise<string>;
   addCampaign(campaign: Campaign): Promise<void>;
   updateCampaign(campaignId: string, edit: Edit<Campaign>): Promise<void>;
   createWeddingItem(edit: Edit<WeddingItem>): Promise<void>;
@@ -93,11 +91,6 @@ export function createRecordEditor(
   }
 
   return {
-    async createCampaign(edit) {
-      const identity = {id: generateId(), userId, createdAt: clock.getNow()};
-      await saveCampaign(() => createBlankCampaign(identity), edit);
-      return identity.id;
-    },
     addCampaign(campaign) {
       const identity = {id: campaign.id, userId, createdAt: campaign.createdAt};
       return saveCampaign(

@@ -65,10 +65,7 @@ function acknowledgeBatch(
     });
 }
 
-/**
- * Sends each dirty record once. `needsPull` is true when another device wrote
- * since the last pull, or when a profile write may have changed the account status.
- */
+/** Sends each dirty record once. `needsPull` is true when another device wrote since the last pull. */
 export async function pushChanges(
   api: SyncApi,
   store: SyncStore,
@@ -77,7 +74,7 @@ export async function pushChanges(
     store.records.state.getState().dirtyRecords.values(),
   );
   const {batches, rejections} = planPush(records);
-  let needsPull = records.some(record => record.type === 'profile');
+  let needsPull = false;
 
   for (const batch of batches) {
     const response = await api.syncPush({records: batch});

@@ -23,6 +23,11 @@ export interface SyncService {
   /** Resolves after a run that began after the call, or once stopped. Never rejects. */
   syncNow(): Promise<void>;
   /**
+   * Stores a `phone` that the server has confirmed, then syncs. Waits for the
+   * storage write but not for the network. Does nothing once stopped.
+   */
+  setAccountPhone(phone: string | null): Promise<void>;
+  /**
    * Waits for storage writes but not for the network. Afterwards no request is
    * sent and no response is applied, until `start` is called again.
    */
@@ -106,6 +111,23 @@ export async function createSyncService({
     return queuedRun;
   }
 
+  async function setAccountPhone(phone: string | null): Promise<void> {
+    if (abortController.signal.aborted) {
+      return;
+    }
+    // A pending pull may return the previous number, so its run is replaced.
+    abortController.abort();
+    abortController = new AbortController();
+    queuedRun = null;
+    const write = enqueue(() =>
+      store.saveCheckpoint({
+        account: {...store.getCheckpoint().account, phone},
+      }),
+    );
+    syncNow();
+    await write;
+  }
+
   return {
     state: store.state,
     start() {
@@ -116,6 +138,7 @@ export async function createSyncService({
       syncNow();
     },
     syncNow,
+    setAccountPhone,
     stop() {
       abortSync();
       // The queue runs this empty task once the aborted run has returned.

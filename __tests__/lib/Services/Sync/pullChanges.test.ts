@@ -54,7 +54,7 @@ describe('after a restart during the first pull', () => {
 });
 
 test('keeps the sync state across a restart', async () => {
-  account.server.setAccountStatus(USER_ID, {verifiedPhone: '+821012345678'});
+  account.server.setAccountStatus(USER_ID, {phone: '+821012345678'});
   await tablet.syncNow();
 
   await tablet.restart();
@@ -62,7 +62,7 @@ test('keeps the sync state across a restart', async () => {
   expect(tablet.getSyncState()).toMatchObject({
     hasCompletedPull: true,
     lastSyncedAt: NOW,
-    account: {verifiedPhone: '+821012345678'},
+    account: {phone: '+821012345678'},
   });
 });
 

@@ -4,7 +4,7 @@ import {
   MAX_STORED_CHILD_COUNT,
 } from '../../../../lib/Domain/limits';
 import {MAX_PUSH_BYTE_COUNT} from '../../../../lib/Domain/Sync/limits';
-import {buildCampaign, buildPayment, USER_ID} from '../../../support/builders';
+import {buildCampaign, buildPayment} from '../../../support/builders';
 import {createAccount, deliverRequest, syncInOrder} from './testDevice';
 
 let onProfileWrite, account, phone, tablet;
@@ -108,16 +108,16 @@ test('pushes the profile again after onProfileWrite failed', async () => {
   expect(onProfileWrite).toHaveBeenCalledTimes(2);
 });
 
-test('refreshes the account status after pushing the profile', async () => {
-  account.server.setAccountStatus(USER_ID, {verifiedPhone: '+821012345678'});
-  onProfileWrite.mockImplementation(userId =>
-    account.server.setAccountStatus(userId, {verifiedPhone: null}),
-  );
+test('does not pull again after pushing the profile', async () => {
   await phone.editor.updateProfile(blank => ({...blank, displayName: 'Mina'}));
+  phone.requests = [];
 
   await phone.syncNow();
 
-  expect(phone.getSyncState().account.verifiedPhone).toBeNull();
+  expect(phone.requests.map(({name}) => name)).toEqual([
+    'syncPull',
+    'syncPush',
+  ]);
 });
 
 test.each([

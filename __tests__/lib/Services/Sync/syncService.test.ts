@@ -192,3 +192,48 @@ test('reports a deleted account once and stops', async () => {
   expect(phone.onAccountDeleted).toHaveBeenCalledTimes(1);
   expect(phone.requests).toHaveLength(1);
 });
+
+describe('setAccountPhone', () => {
+  const PHONE_NUMBER = '+821012345678';
+
+  test('stores the number without a pull', async () => {
+    phone.transport = dropRequest;
+
+    await phone.sync.setAccountPhone(PHONE_NUMBER);
+    await phone.restart();
+
+    expect(phone.getSyncState().account.phone).toBe(PHONE_NUMBER);
+  });
+
+  test('discards a pending pull that holds the previous number', async () => {
+    const deliverResponses = delayResponses();
+    await startSync();
+    phone.transport = dropRequest;
+
+    await phone.sync.setAccountPhone(PHONE_NUMBER);
+    deliverResponses();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(phone.getSyncState().account.phone).toBe(PHONE_NUMBER);
+  });
+
+  test('repeats the run that it interrupts', async () => {
+    await addServerCampaign();
+    delayResponses();
+    await startSync();
+    phone.transport = deliverRequest;
+
+    await phone.sync.setAccountPhone(null);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(phone.getRecordState().campaigns.size).toBe(1);
+  });
+
+  test('writes nothing after stop', async () => {
+    await phone.sync.stop();
+
+    await phone.sync.setAccountPhone(PHONE_NUMBER);
+
+    expect(await phone.storage.getAllKeys()).toEqual(['formatVersion']);
+  });
+});

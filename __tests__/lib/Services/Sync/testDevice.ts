@@ -1,4 +1,5 @@
 import {createMemoryStorage} from '../../../../dev/memoryStorage';
+import {createBlankCampaign} from '../../../../lib/Domain/blankRecords';
 import {DAY_MS} from '../../../../lib/Domain/dates';
 import {RETENTION_DAYS} from '../../../../lib/Domain/records';
 import {ServerError} from '../../../../lib/Domain/serverError';
@@ -77,14 +78,17 @@ export async function createDevice({api, getNow, userId = USER_ID}) {
     countRequests: name =>
       device.requests.filter(request => request.name === name).length,
     syncNow: () => device.sync.syncNow(),
-    createCampaign: (fields = {}) =>
-      device.editor.createCampaign(blank => ({
-        ...blank,
+    async createCampaign(fields = {}) {
+      const id = generateId();
+      await device.editor.addCampaign({
+        ...createBlankCampaign({id, userId, createdAt: getNow()}),
         title: 'Original',
-        reviewTargets: [buildReviewTarget({campaignId: blank.id})],
-        payments: [buildPayment({campaignId: blank.id})],
+        reviewTargets: [buildReviewTarget({campaignId: id})],
+        payments: [buildPayment({campaignId: id})],
         ...fields,
-      })),
+      });
+      return id;
+    },
     updateCampaign: (id, fields) =>
       device.editor.updateCampaign(id, current => ({...current, ...fields})),
     updateChildren: (id, listName, fields) =>
