@@ -6,12 +6,9 @@ import {parseRecordDocument} from '../shared/firestoreLayout';
 import {getPageRecordCount} from './syncRepository';
 import type {SyncRepository, SyncUser} from './syncRepository';
 
-function isResetRequired(cursor: SyncCursor, user: SyncUser): boolean {
+function hasMissedDeletion(cursor: SyncCursor, user: SyncUser): boolean {
   // A full pull that began after a purge cannot hold any record of that purge.
-  const hasMissedDeletion =
-    user.purgedSequence > Math.max(cursor.sequence, cursor.purgedSequence);
-  const isAheadOfServer = cursor.sequence > user.sequence;
-  return hasMissedDeletion || isAheadOfServer;
+  return user.purgedSequence > Math.max(cursor.sequence, cursor.purgedSequence);
 }
 
 /** Returns one page of the records that changed after `since`. */
@@ -24,8 +21,9 @@ export function pullRecords(
     const {user} = snapshot;
     const {purgedSequence, phone, lastDigest} = user;
     const start = since ?? {sequence: 0, purgedSequence};
-    if (isResetRequired(start, user)) {
-      return {resetRequired: true};
+    const isServerBehind = start.sequence > user.sequence;
+    if (isServerBehind || hasMissedDeletion(start, user)) {
+      return {resetRequired: true, isServerBehind};
     }
 
     const limit = getPageRecordCount(user);

@@ -32,7 +32,13 @@ export interface SyncPage {
   account: AccountStatus;
 }
 
-export type SyncPullResponse = SyncPage | {resetRequired: true};
+export interface SyncReset {
+  resetRequired: true;
+  /** The server lacks changes that it acknowledged, as after a restore from a backup. */
+  isServerBehind: boolean;
+}
+
+export type SyncPullResponse = SyncPage | SyncReset;
 
 export interface SyncPushRequest {
   records: SyncRecord[];

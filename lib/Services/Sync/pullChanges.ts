@@ -1,6 +1,6 @@
 import {getRecordKey} from '../../Domain/records';
 import type {SyncRecord} from '../../Domain/records';
-import type {SyncPage} from '../../Domain/Sync/protocol';
+import type {SyncPage, SyncReset} from '../../Domain/Sync/protocol';
 import {isSoftDeleted} from '../../Domain/Sync/recordChecks';
 import type {RecordState} from '../Records/recordState';
 import type {SyncApi} from './abortableApi';
@@ -72,6 +72,18 @@ async function applyPage(store: SyncStore, page: SyncPage): Promise<void> {
   );
 }
 
+/** A full pull drops the clean records that the server lacks, so lost ones are marked dirty first. */
+function startFullPull(
+  store: SyncStore,
+  {isServerBehind}: SyncReset,
+): Promise<void> {
+  return store.saveCheckpoint({cursor: null}, state =>
+    isServerBehind
+      ? listCleanRecords(state).map(record => ({record, isDirty: true}))
+      : [],
+  );
+}
+
 /** Pulls pages until the device has every change on the server. */
 export async function pullChanges(
   api: SyncApi,
@@ -85,7 +97,7 @@ export async function pullChanges(
         since: store.getCheckpoint().cursor,
       });
       if (response.resetRequired) {
-        await store.saveCheckpoint({cursor: null});
+        await startFullPull(store, response);
         receivedCount = 0;
         continue;
       }

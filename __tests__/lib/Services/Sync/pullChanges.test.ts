@@ -147,3 +147,14 @@ describe('after a purge', () => {
     expect(listIds(phone)).toEqual(REMAINING_IDS);
   });
 });
+
+test('uploads the records that a restored server has lost', async () => {
+  const restoredServer = createAccount().server;
+  phone.transport = ({name, request}) => restoredServer[name](USER_ID, request);
+
+  await phone.syncNow();
+
+  expect(restoredServer.listRecords(USER_ID).map(({data}) => data.id)).toEqual(
+    IDS,
+  );
+});

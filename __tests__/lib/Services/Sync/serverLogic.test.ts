@@ -186,6 +186,7 @@ test('requires a reset for a cursor that is ahead of the server', async () => {
 
   expect(await account.server.syncPull(USER_ID, {since})).toEqual({
     resetRequired: true,
+    isServerBehind: true,
   });
 });
 
