@@ -61,7 +61,11 @@ export function TabNavigator({navigation}: ScreenProps<'Tabs'>): ReactElement {
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.placeholder,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: {fontFamily: FONTS.semiBold, fontSize: 11},
+        tabBarLabelStyle: {
+          fontFamily: FONTS.semiBold,
+          fontSize: 11,
+          letterSpacing: -0.4,
+        },
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       })}>
       <Tab.Screen name="Home" component={HomeScreen} />

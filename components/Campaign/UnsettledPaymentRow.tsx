@@ -2,6 +2,7 @@ import {faWonSign} from '@fortawesome/free-solid-svg-icons/faWonSign';
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {isPaymentLate} from '../../lib/Domain/payments';
 import type {PaymentEntry} from '../../lib/Domain/payments';
 import {describeExpectedDate, joinLabels} from '../../lib/Helpers/labels';
@@ -11,6 +12,9 @@ import {AppText} from '../Common/AppText';
 import {Badge} from '../Common/Badge';
 import {ListRow} from '../Common/ListRow';
 import {SettleCheckbox} from './SettleCheckbox';
+
+// Below this width, the title needs the icon's space beside the amount and the checkbox.
+const MIN_WIDTH_WITH_ICON = 360;
 
 /** Opens the campaign; its checkbox settles the payment in one tap. */
 export const UnsettledPaymentRow = memo(function MemoizedUnsettledPaymentRow({
@@ -22,9 +26,10 @@ export const UnsettledPaymentRow = memo(function MemoizedUnsettledPaymentRow({
   const {t, formatAmount} = localizer;
   const today = useToday();
   const isLate = isPaymentLate(payment, today);
+  const {width, fontScale} = useWindowDimensions();
   return (
     <ListRow
-      icon={faWonSign}
+      icon={width / fontScale < MIN_WIDTH_WITH_ICON ? undefined : faWonSign}
       tone={isLate ? 'danger' : 'neutral'}
       title={campaign.title}
       subtitle={joinLabels([

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {createThemedStyles} from '../../lib/Hooks/useTheme';
 import {layout} from '../../styles/layout';
 import type {ColorName} from '../../styles/theme';
@@ -13,6 +13,9 @@ interface ValueRowProps {
   hasDivider?: boolean;
 }
 
+// Above this scale, an amount beside its label would break between digits.
+const MAX_INLINE_FONT_SCALE = 1.3;
+
 /** A label with its value at the end of the line, under a divider. */
 export function ValueRow({
   label,
@@ -22,12 +25,19 @@ export function ValueRow({
   hasDivider = true,
 }: ValueRowProps): ReactElement {
   const styles = useStyles();
+  const isInline = useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   return (
-    <View accessible style={[styles.row, hasDivider && styles.divider]}>
-      <AppText color="secondaryText" style={styles.label}>
+    <View
+      accessible
+      style={[
+        styles.container,
+        isInline && styles.inline,
+        hasDivider && styles.divider,
+      ]}>
+      <AppText color="secondaryText" style={isInline && styles.inlineLabel}>
         {label}
       </AppText>
-      <View style={layout.fill}>
+      <View style={isInline && layout.fill}>
         <AppText variant="bodyStrong" color={valueColor} style={styles.value}>
           {value}
         </AppText>
@@ -43,9 +53,10 @@ export function ValueRow({
 
 const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
-    row: {flexDirection: 'row', gap: 12, paddingVertical: 8},
+    container: {paddingVertical: 8},
+    inline: {flexDirection: 'row', gap: 12},
     divider: {borderTopColor: colors.border, borderTopWidth: 1},
-    label: {maxWidth: '50%'},
+    inlineLabel: {maxWidth: '50%'},
     value: {textAlign: 'right'},
   }),
 );
