@@ -1,6 +1,6 @@
 import type {PushGateway} from '../types/gateways';
 
-export const FAKE_PUSH_TOKEN = 'fake-push-token';
+const FAKE_PUSH_TOKEN = 'fake-push-token';
 
 export interface FakePushGateway extends PushGateway {
   emitMessage(): void;

@@ -11,7 +11,7 @@ import {
   openTab,
   pressControl,
 } from '../support/renderApp';
-import {getLabelledValue} from './labelledValue';
+import {getLabelledValue} from '../support/labelledValue';
 
 function buildPaidCampaign(title, paymentFields) {
   return buildCampaign({

@@ -12,7 +12,7 @@ import {
   pickValue,
   pressControl,
 } from '../support/renderApp';
-import {getLabelledValue} from './labelledValue';
+import {getLabelledValue} from '../support/labelledValue';
 
 jest.mock('../../lib/Services/Export/createWorkbook', () =>
   require('../lib/Services/Export/workbookSupport'),

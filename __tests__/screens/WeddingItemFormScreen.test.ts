@@ -13,7 +13,7 @@ import {
   pickValue,
   pressControl,
 } from '../support/renderApp';
-import {openWedding} from './openWedding';
+import {openWedding} from '../support/openWedding';
 
 const ITEM = buildWeddingItem({title: 'Tour'});
 

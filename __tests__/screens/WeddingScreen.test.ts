@@ -6,8 +6,8 @@ import {
   pickValue,
   pressControl,
 } from '../support/renderApp';
-import {getLabelledValue} from './labelledValue';
-import {openWedding} from './openWedding';
+import {getLabelledValue} from '../support/labelledValue';
+import {openWedding} from '../support/openWedding';
 
 function buildLinkedRecords(campaignFields = {}) {
   const campaign = buildCampaign({title: 'Sunset Film', ...campaignFields});

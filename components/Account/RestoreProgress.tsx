@@ -5,7 +5,7 @@ import {useTheme} from '../../lib/Hooks/useTheme';
 import type {SyncState} from '../../lib/Services/Sync/syncService';
 import {layout} from '../../styles/layout';
 import {AppText} from '../Common/AppText';
-import {ProgressBar} from '../Wedding/ProgressBar';
+import {ProgressBar} from '../Common/ProgressBar';
 
 interface RestoreProgressProps {
   /** `null` until the first page arrives. */

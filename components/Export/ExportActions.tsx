@@ -8,7 +8,7 @@ import {layout} from '../../styles/layout';
 import {AppText} from '../Common/AppText';
 import {Banner} from '../Common/Banner';
 import {Button} from '../Common/Button';
-import {ProgressBar} from '../Wedding/ProgressBar';
+import {ProgressBar} from '../Common/ProgressBar';
 
 interface ExportActionsProps {
   state: ExportState;

@@ -7,7 +7,7 @@ import type {FieldProps} from './Field';
 
 type TextFieldProps = FieldProps & AppTextInputProps;
 
-export function TextField({
+function TextField({
   label,
   hint,
   errorMessage,

@@ -12,7 +12,7 @@ import {Card} from '../Common/Card';
 import {Icon} from '../Common/Icon';
 import {IconButton} from '../Common/IconButton';
 import {Touchable} from '../Common/Touchable';
-import {ProgressBar} from './ProgressBar';
+import {ProgressBar} from '../Common/ProgressBar';
 
 interface CategoryHeaderProps {
   progress: CategoryProgress;

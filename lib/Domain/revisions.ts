@@ -42,7 +42,7 @@ function reviseChildren<Child extends CampaignChild>(
   });
 }
 
-export function listChildren(campaign: Campaign): CampaignChild[] {
+function listChildren(campaign: Campaign): CampaignChild[] {
   return [...campaign.reviewTargets, ...campaign.payments];
 }
 

@@ -8,9 +8,9 @@ import {describeAgendaItem} from './labels';
 import {createLocalizer} from './localizer';
 import type {Localizer} from './localizer';
 
-export const MAX_DIGEST_LINE_COUNT = 10;
+const MAX_DIGEST_LINE_COUNT = 10;
 /** AlimTalk's limit. Lengths here count UTF-16 code units, which never undercount. */
-export const MAX_DIGEST_LENGTH = 1000;
+const MAX_DIGEST_LENGTH = 1000;
 const MAX_DESCRIPTION_LENGTH = 40;
 
 export interface DigestMessage {

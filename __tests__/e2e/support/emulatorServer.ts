@@ -18,7 +18,6 @@ const {functions} = createEmulatorClient(LOOPBACK_HOST, inMemoryPersistence);
 const devCallables = createDevCallables(functions);
 
 export const runDigest = devCallables.devRunDigest;
-export const runPurge = devCallables.devRunPurge;
 
 async function deleteEmulatorData(host, path) {
   // Only emulators:exec sets the host, so the data of `npm run dev` is never deleted.

@@ -3,7 +3,6 @@ export {
   createAccount,
   readOutbox,
   runDigest,
-  runPurge,
   waitForPhoneCode,
 } from './emulatorServer';
 export {test} from './fixtures';

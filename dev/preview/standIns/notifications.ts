@@ -1,7 +1,7 @@
 import type {NotificationGateway} from '../../../types/gateways';
 import type {DeviceStore} from '../deviceStore';
 
-export const SYSTEM_SETTINGS_URL = 'app-settings:';
+const SYSTEM_SETTINGS_URL = 'app-settings:';
 
 export function createBrowserNotifications(
   store: DeviceStore,

@@ -21,7 +21,7 @@ import type {DailyDigest, FinalSentState} from './digestDocuments';
 import {getFollowingSendAt, getSendAt, getSubscriber} from './digestSchedule';
 import type {Subscriber} from './digestSchedule';
 
-export const DIGEST_RETRY_DELAY_MS = 15 * MINUTE_MS;
+const DIGEST_RETRY_DELAY_MS = 15 * MINUTE_MS;
 export const MAX_DIGEST_ATTEMPT_COUNT = 2;
 
 export interface DigestClaim {

@@ -14,14 +14,14 @@ import type {ServerContext} from '../shared/serverContext';
 import {consumeRateLimits} from './rateLimits';
 import type {RateLimit, RateLimitCounter} from './rateLimits';
 
-export const NUMBER_RATE_LIMIT: RateLimit = {
+const NUMBER_RATE_LIMIT: RateLimit = {
   scope: 'phone',
   maxRequestCount: 10,
   windowMs: DAY_MS,
 };
-export const USER_RATE_LIMIT: RateLimit = {...NUMBER_RATE_LIMIT, scope: 'user'};
+const USER_RATE_LIMIT: RateLimit = {...NUMBER_RATE_LIMIT, scope: 'user'};
 // Mobile carriers put many subscribers behind one IPv4 address.
-export const ADDRESS_RATE_LIMIT: RateLimit = {
+const ADDRESS_RATE_LIMIT: RateLimit = {
   scope: 'IP address',
   maxRequestCount: 30,
   windowMs: HOUR_MS,

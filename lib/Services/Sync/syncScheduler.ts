@@ -4,7 +4,7 @@ import type {SyncStore} from './syncStore';
 
 export const EDIT_DEBOUNCE_MS = 1000;
 export const FIRST_RETRY_DELAY_MS = 2000;
-export const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 export type SchedulerDependencies = Pick<
   Dependencies,

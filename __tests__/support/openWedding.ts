@@ -1,4 +1,4 @@
-import {launchSignedInApp, openTab} from '../support/renderApp';
+import {launchSignedInApp, openTab} from './renderApp';
 
 export async function openWedding({profile = {}, ...records} = {}) {
   const device = await launchSignedInApp({
