@@ -144,3 +144,33 @@ test("ignores the sender's address in a notice about a parcel", async () => {
 
   expect(draft.address).toBeNull();
 });
+
+test.each(
+  Object.entries({
+    'an agency lists one platform twice':
+      '안녕하세요 한빛애드입니다.\n1. 맑은눈 안경 - 블로그 5/10 마감\n2. 튼튼 매트 - 블로그 5/13 마감',
+    'the heading ends with a count':
+      '결준 체험단 두 개\n고운등 5/6 방문 블로그 5/10 마감\n달섬 5/7 방문 인스타 5/13 마감',
+    'a new topic follows a deadline':
+      '모래알 카페는 블로그 5/10까지, 들꽃 공방은 인스타 5/13까지',
+  }),
+)('splits campaigns when %s', async (_description, text) => {
+  expect(await readDrafts(text)).toMatchObject([
+    {reviewDeadline: '2027-05-10'},
+    {reviewDeadline: '2027-05-13'},
+  ]);
+});
+
+test.each(
+  Object.entries({
+    'a breadcrumb': '맛집 > 고깃집 체험단\n들녘화로',
+    'an audience': '예비부부 체험단\n들녘화로',
+    'an unknown campaign site': '[모두의리뷰] 선정 안내\n들녘화로',
+    'a row of buttons': '들녘화로\n[지도 보기] [쿠폰 등록]',
+    'the predicate of a topic': '들녘화로\n이 채널은 발신 전용입니다.',
+  }),
+)('prefers the business name to %s', async (_description, opening) => {
+  const draft = await readOnlyDraft(`${opening}\n블로그 5/19까지`);
+
+  expect(draft.title).toBe('들녘화로');
+});

@@ -3,18 +3,26 @@ import {hasIntroducedName} from './fields/readTitle';
 import {joinProse} from './mentions/findMentions';
 import type {ParsedSentence} from './mentions/findMentions';
 import {
-  ADDRESSED_SELECTION_PATTERN,
-  ADVERTISEMENT_PATTERN,
+  ARTICLE_PATTERN,
   CAMPAIGN_TYPE_PATTERN,
-  NO_WORK_PATTERN,
-  REJECTION_PATTERN,
+  OFFER_PATTERN,
   REVIEW_PATTERN,
-  REVIEW_PERIOD_PATTERN,
   SELECTION_PATTERN,
+  SPONSORSHIP_PATTERN,
   TRADE_TERM_PATTERN,
 } from './vocabulary/campaigns';
+import {DEADLINE_FIELD_PATTERN, POST_PATTERN} from './vocabulary/dates';
+import {
+  ADDRESSED_SELECTION_PATTERN,
+  ADVERTISEMENT_SIGNALS,
+  CONDITION_PATTERN,
+  MIN_SIGNAL_SCORE,
+  NO_WORK_PATTERN,
+  REJECTION_SIGNALS,
+} from './vocabulary/outcomes';
+import type {SignalTable} from './vocabulary/outcomes';
 
-const OPENING_LENGTH = 250;
+const OPENING_LENGTH = 400;
 
 export function isDeadlineStated({date, offset}: StatedDeadline): boolean {
   return date !== null || offset !== null;
@@ -33,20 +41,56 @@ export function hasPostingDate({
   );
 }
 
+function matchesSignals(text: string, signals: SignalTable): boolean {
+  const totalScore = Object.values(signals)
+    .filter(({pattern}) => pattern.test(text))
+    .reduce((total, {score}) => total + score, 0);
+  return totalScore >= MIN_SIGNAL_SCORE;
+}
+
 /** A selection notice from a campaign site may carry the same footer as its advertisements. */
 export function isAdvertisement(text: string): boolean {
   return (
-    ADVERTISEMENT_PATTERN.test(text) &&
-    !ADDRESSED_SELECTION_PATTERN.test(text) &&
-    !REVIEW_PERIOD_PATTERN.test(text)
+    matchesSignals(text, ADVERTISEMENT_SIGNALS) &&
+    !ADDRESSED_SELECTION_PATTERN.test(text)
   );
 }
 
-/** A rejection says so in its opening; further down, the same words state a condition. */
-export function isRejection(prose: string): boolean {
+/** A rejection states its outcome in the opening. Conditions use the same words: "늦으면 선정이 취소됨". */
+export function isRejection(sentences: ParsedSentence[]): boolean {
+  const statements = sentences.filter(
+    ({prose}) => !CONDITION_PATTERN.test(prose),
+  );
+  const opening = statements
+    .map(({text}) => text)
+    .join('\n')
+    .slice(0, OPENING_LENGTH);
   return (
-    REJECTION_PATTERN.test(prose.slice(0, OPENING_LENGTH)) &&
-    !ADDRESSED_SELECTION_PATTERN.test(prose)
+    matchesSignals(opening, REJECTION_SIGNALS) &&
+    !ADDRESSED_SELECTION_PATTERN.test(joinProse(sentences))
+  );
+}
+
+/** True for "블로그 5/19까지" and "마감: 5/19", and false for "과제 마감 5/19". */
+function schedulesPost({
+  dates,
+  offsets,
+  heading,
+  prose,
+}: ParsedSentence): boolean {
+  const label = /^\P{L}*$/u.test(prose) ? heading : prose;
+  return (
+    dates.length + offsets.length > 0 &&
+    (POST_PATTERN.test(label) || DEADLINE_FIELD_PATTERN.test(label))
+  );
+}
+
+/** True for a selection, a supplied article and an offer from a business. */
+function assignsWork(prose: string): boolean {
+  return (
+    ADDRESSED_SELECTION_PATTERN.test(prose) ||
+    ARTICLE_PATTERN.test(prose) ||
+    (SPONSORSHIP_PATTERN.test(prose) && OFFER_PATTERN.test(prose))
   );
 }
 
@@ -55,10 +99,10 @@ export function isCampaign(
   campaign: StatedCampaign,
   sentences: ParsedSentence[],
 ): boolean {
-  const prose = joinProse(sentences);
-  if (isRejection(prose)) {
+  if (isRejection(sentences)) {
     return false;
   }
+  const prose = joinProse(sentences);
   const hasTradeTerm =
     TRADE_TERM_PATTERN.test(prose) || campaign.siteName !== null;
   const hasPlatform = campaign.reviewTargets.length > 0;
@@ -67,10 +111,11 @@ export function isCampaign(
   const hasArrangement =
     hasVisit || campaign.fees.length > 0 || SELECTION_PATTERN.test(prose);
   if (hasPostingDate(campaign)) {
+    const hasPost =
+      hasPlatform || (hasArrangement && REVIEW_PATTERN.test(prose));
     return (
       hasTradeTerm ||
-      hasPlatform ||
-      (hasArrangement && REVIEW_PATTERN.test(prose))
+      (hasPost && (sentences.some(schedulesPost) || assignsWork(prose)))
     );
   }
   if (NO_WORK_PATTERN.test(prose) && !ADDRESSED_SELECTION_PATTERN.test(prose)) {

@@ -6,6 +6,7 @@ import {
 } from './campaignEvidence';
 import {findNames} from './fields/findNames';
 import {readKind} from './fields/readKind';
+import {readPlatformNames} from './fields/readPlatforms';
 import {hasIntroducedName} from './fields/readTitle';
 import {joinProse} from './mentions/findMentions';
 import type {ParsedSentence} from './mentions/findMentions';
@@ -111,7 +112,7 @@ function isListedCampaign(
     hasPostingDate(campaign) ||
     campaign.visitAt !== null ||
     campaign.visitWindowEnd !== null;
-  if (!section.slice(0, 2).some(hasName) || isRejection(prose)) {
+  if (!section.slice(0, 2).some(hasName) || isRejection(section)) {
     return false;
   }
   if (
@@ -129,6 +130,12 @@ function isListedCampaign(
   );
 }
 
+/** One campaign has one deadline for each platform. */
+function repeatsPlatform(listed: ListedCampaign[]): boolean {
+  const names = listed.flatMap(({section}) => readPlatformNames(section));
+  return new Set(names).size < names.length;
+}
+
 /** An introduction that names one business makes the list below it the details of one campaign. */
 function introducesOneCampaign(
   sentences: ParsedSentence[],
@@ -140,6 +147,7 @@ function introducesOneCampaign(
     firstSentence.opens !== 'tableRow' &&
     hasIntroducedName(introduction) &&
     !CAMPAIGN_COUNT_PATTERN.test(joinProse(introduction)) &&
+    !repeatsPlatform(listed) &&
     listed.filter(
       ({section}) =>
         CAMPAIGN_TYPE_PATTERN.test(joinProse(section)) ||
@@ -198,7 +206,7 @@ export function splitCampaigns(
 ): StatedCampaign[] | null {
   for (const isStart of [...MARKED_START_TESTS, ...UNMARKED_START_TESTS]) {
     const split = splitSections(sentences, isStart);
-    if (split.sections.length < 2) {
+    if (split.sections.length < 2 || isRejection(split.shared)) {
       continue;
     }
     const listed = readSections(split);

@@ -5,6 +5,7 @@ import {
   NAME_SUFFIX_PATTERN,
   NON_NAME_WORD_PATTERN,
   REGION_PATTERN,
+  SITE_TAG_PATTERN,
 } from '../vocabulary/names';
 
 const WORD_PATTERN = /[\p{L}\d]+(?:['.-][A-Za-z\d]+)*/gu;
@@ -20,16 +21,18 @@ function isNameWord(word: string): boolean {
   );
 }
 
-function maskRegionTags(prose: string): string {
+function maskRegionAndSiteTags(prose: string): string {
   return prose.replace(/(?<=\[)[^[\]]{1,20}(?=\])/g, tag =>
-    REGION_PATTERN.test(tag) ? ' '.repeat(tag.length) : tag,
+    REGION_PATTERN.test(tag) || SITE_TAG_PATTERN.test(tag)
+      ? ' '.repeat(tag.length)
+      : tag,
   );
 }
 
 /** Finds the runs of words that are neither grammar nor campaign vocabulary. */
 export function findNames(prose: string): Token<string>[] {
   const names: Token<string>[] = [];
-  for (const match of maskRegionTags(prose).matchAll(WORD_PATTERN)) {
+  for (const match of maskRegionAndSiteTags(prose).matchAll(WORD_PATTERN)) {
     const word = match[0].replace(NAME_SUFFIX_PATTERN, '');
     if (!isNameWord(word)) {
       continue;

@@ -34,7 +34,7 @@ const FEE_LABEL_PATTERN = joinPatterns(
 const POSTING_PATTERN = joinPatterns(DATE_LABELS.content, DATE_LABELS.publish);
 
 /** Words that lead to the next date belong to that date. */
-function getClause({
+export function getClause({
   clauseBefore,
   clauseAfter,
   hasNextInClause,

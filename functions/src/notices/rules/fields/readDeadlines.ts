@@ -1,11 +1,15 @@
 import type {StatedDeadline} from '../../noticeExtractor';
-import {isCalendarDay} from '../mentions/findDays';
 import {joinProse} from '../mentions/findMentions';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
 import {CAMPAIGN_TYPE_PATTERN, REVIEW_PATTERN} from '../vocabulary/campaigns';
 import {DATE_LABELS} from '../vocabulary/dates';
 import {filterDates, toStatedDate} from './assignDateRoles';
 import type {AssignedDate} from './assignDateRoles';
+import {
+  CONFIDENCE,
+  dropImplausibleDeadlines,
+  getDateConfidence,
+} from './deadlineConfidence';
 import {readOffsetDeadline} from './readOffsets';
 import {findPlatformNames, readPlatformNames} from './readPlatforms';
 
@@ -21,26 +25,9 @@ interface Candidate {
   confidence: number;
 }
 
-const CONFIDENCE = {
-  unlabelled: 0,
-  offset: 1,
-  relativeDay: 2,
-  distantLabel: 3,
-  adjacentLabel: 4,
-};
 // Each offset searches all dates for its base, so the count is bounded to keep linear time.
 const MAX_OFFSET_COUNT = 20;
 const SHARED_KEY = '';
-
-function getDateConfidence({isLabelled, label, value}: AssignedDate): number {
-  if (!isLabelled) {
-    return CONFIDENCE.unlabelled;
-  }
-  if (!isCalendarDay(value.parts)) {
-    return CONFIDENCE.relativeDay;
-  }
-  return label?.isAdjacent ? CONFIDENCE.adjacentLabel : CONFIDENCE.distantLabel;
-}
 
 function asksForPost(sentences: ParsedSentence[]): boolean {
   const prose = joinProse(sentences);
@@ -59,7 +46,11 @@ function listCandidates(
   sentences: ParsedSentence[],
   dates: AssignedDate[],
 ): Candidate[] {
-  const dateCandidates = filterDates(dates, 'deadline').map((date, index) => ({
+  const deadlines = dropImplausibleDeadlines(
+    filterDates(dates, 'deadline'),
+    dates,
+  );
+  const dateCandidates = deadlines.map((date, index) => ({
     deadline: {date: toStatedDate(date), offset: null},
     // In a chat, each new deadline answers the one before it.
     mention: {

@@ -9,6 +9,7 @@ import {
   removeOverlaps,
 } from '../textSpans';
 import type {Token, TokenRule} from '../textSpans';
+import {NON_DATE_NUMBER_PATTERN} from '../vocabulary/dates';
 import {PLATFORM_TERMS} from '../vocabulary/platforms';
 import {parseWithChrono, REFERENCE_DATE} from './parseWithChrono';
 
@@ -228,6 +229,7 @@ export function findDays(sentenceText: string): Token<DateParts>[] {
     findTerms(sentenceText, {
       ...PLATFORM_TERMS,
       invalidDate: INVALID_MONTH_PATTERN,
+      nonDateNumber: NON_DATE_NUMBER_PATTERN,
     }),
   ).replace(DAY_RANGE_HYPHEN_PATTERN, '~');
   const tokens = removeOverlaps([

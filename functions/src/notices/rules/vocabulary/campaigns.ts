@@ -53,18 +53,6 @@ export const DELIVERY_PATTERN = joinPatterns(
   /\b(?:ship\w*|deliver(?:y|ed)|send(?:ing)?|sent|mail\w*|gift\w*|courier|dispatch\w*|(?:its|your) way)\b/,
 );
 
-export const REJECTION_PATTERN = joinPatterns(
-  /선정되지 (?:않으셨|않았|못[했하]셨?)(?!을|다면)|미선정(?:되|입니| 안내)|(?:탈락|미당첨|낙첨)(?!자| ?시)|떨어[졌짐]|(?:모시지|함께하지|선정해 드리지) 못|다음 기회에|진행이 어렵(?:습|게)/,
-  /(?:체험단|캠페인|협찬|선정|진행)[이가은는]? ?(?:취소|중단|무산|종료)(?:되었|됐|됨)/,
-  /\b(?:not (?:been )?(?:selected|chosen)|(?:weren't|wasn't) (?:selected|chosen)|went with other|(?:has been|was) cancell?ed|review (?:has been|was) approved|won't be (?:moving|going) (?:forward|ahead))/,
-);
-
-export const ADVERTISEMENT_PATTERN =
-  /^(?:\[web발신\]\s)?(?:제목: )?[([]광고[)\]]|수신 ?거부|지금 (?:바로 )?(?:신청|가입)|(?<!(?:연장|취소|출금)[을를]? ?)신청하세요|\b(?:unsubscribe|(?:sign up|apply) (?:today|now))\b/i;
-
-export const ADDRESSED_SELECTION_PATTERN =
-  /(?<!미)(?:선정|당첨)(?:되셨|되었|을 축하)|뽑히셨|\byou(?:'ve| have|'re| were| are)(?: been)? (?:selected|picked|chosen)/i;
-
 export const ORDINAL_PATTERN =
   /^(?:(?:또|다른|그리고|나머지) )?(?:하나는|한 ?[건곳]은|[첫두세네] ?번째|[첫둘셋넷]째|먼저|다음은|마지막|(?:first|second|third|finally|also|the other|one is)\b)/i;
 
@@ -74,22 +62,16 @@ export const SHARED_SENTENCE_PATTERN =
 
 /** An introduction that announces several campaigns. */
 export const CAMPAIGN_COUNT_PATTERN =
-  /(?:[두세네]|다섯|[2-9]) ?(?:건|곳|군데|개(?:예요|요|입니다))|\b(?:two|three|four) (?:\w+ )?(?:campaigns|deals|bookings|jobs)/i;
+  /(?:[두세네]|다섯|[2-9]) ?(?:건|곳|군데|개(?:예요|요|입니다|$))|\b(?:two|three|four) (?:\w+ )?(?:campaigns|deals|bookings|jobs|assignments|collabs)/im;
 
 export const REVIEW_PATTERN =
   /리뷰|후기|포스팅|원고|업로드|발행|마감|\b(?:review(?! your\b)|post|article|video)\b/i;
-
-/** Marks a message about an application or a finished campaign, when it also has no posting date. */
-export const NO_WORK_PATTERN = joinPatterns(
-  /아쉽|아쉬[운워]|안타깝|기회가 돌아|신청[이을]? ?(?:접수|완료)|신청(?:할|하세요|해 ?보|하는지)|선정되시면|모집 ?(?:중|합니다|해요)|(?:지급|정산|입금|출금|등록|검수|승인)[이가]? ?완료/,
-  /\b(?:unfortunately|regret|application (?:was |has been )?received|(?:has been|was) (?:paid|approved))\b/,
-);
 
 /** Words with which a business addresses the reader directly. */
 export const OFFER_PATTERN =
   /저희|(?:드릴|둘)게요|드리고 싶|드리려|\b(?:we|our|us)\b/i;
 
 export const REVIEW_PERIOD_PATTERN =
-  /(?:리뷰|후기|콘텐츠|포스팅) ?(?:등록|작성)? ?(?:기간|마감|기한)|\breview (?:period|deadline|due)/i;
+  /(?:리뷰|후기|콘텐츠|포스팅) ?(?:등록|작성|제출|업로드)? ?(?:기간|마감|기한)|\breview (?:period|deadline|due)/i;
 
 export const CAMPAIGN_FIELD_PATTERN = /^(?:캠페인|업체|매장|건)명? ?:/;

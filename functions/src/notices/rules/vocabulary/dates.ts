@@ -17,7 +17,7 @@ export const DATE_LABELS = {
     /\b(?:announce\w*|selection|results?|winners?|(?:best|favou?rite) (?:review|post)s?)\b/,
   ),
   unrelated: includeDeadlineWord(
-    /신청|모집|접수|응모|회신|답장|답변|(?:참석|진행|가능|참여) ?여부|취소|문의|고객센터|피드백|캡처|인사이트|계약서|서류/,
+    /신청|모집|접수|응모|회신|답장|답변|알려 ?주|(?:참석|진행|가능|참여) ?여부|취소|문의|고객센터|피드백|캡처|인사이트|계약서|서류/,
     /발송|출고|배송(?! ?(?:형|체험|완료|받|캠페인|[)\]]))|택배|퀵|전화 ?드|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈|샘플/,
     /할인|세일|특가|프로모션|이벤트|쿠폰|판매|예매|구매(?! ?(?:평|후기|리뷰))|주문|결제|(?:행사|축제|전시|활용|운영) ?기간|영업/,
     /출시|런칭|론칭|오픈|개장|개막|개강|열[리립려](?!는 $)|진행되는|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실/,
@@ -71,6 +71,24 @@ export const DATE_LABELS = {
 };
 
 export type DateLabel = keyof typeof DATE_LABELS;
+
+/** Words that name the post itself. "작성" and "마감" also apply to forms and errands. */
+export const POST_PATTERN = joinPatterns(
+  ...Object.values(PLATFORM_TERMS),
+  DATE_LABELS.publish,
+  /리뷰(?!어)|후기|포스팅|원고|[콘컨]텐츠|게시[물글]|영상|(?<![가-힣])글(?!자|램)/,
+  /\b(?:reviews?(?! your\b)|post(?:s|ed|ing)?|write-?up|video|article)\b/,
+);
+
+/** A deadline with no subject of its own, which therefore is the subject of the whole text. */
+export const DEADLINE_FIELD_PATTERN =
+  /^\P{L}*(?:까지|(?:(?:최종|작성|등록|제출) ?)?(?:마감|기한)|(?:the |y?our |it's )?(?:due|deadline))/iu;
+
+/** A step, a rating or a ratio that is written like a date: "단계 3/4", "평점 4.5". */
+export const NON_DATE_NUMBER_PATTERN = joinPatterns(
+  /(?<=(?:(?<!\d ?)단계|현황|진행[률도]|평점|별점|점수|만족도|비율|버전|[★☆]|\b(?:step|page|progress|rat(?:ed|ing|io)|score|ver(?:sion|\.)?))[은는]?[ :(\t]{0,3})\d\d?[./]\d\d?(?![\d.]| ?(?:까지|~|\([월화수목금토일]))/,
+  /(?<![\d./])\d\d?[./]\d\d?(?= ?(?:단계|페이지|만점|out of))/,
+);
 
 /** In the date's own clause, these cancel any label: "게시물은 12/31까지 유지". */
 export const DATE_EXCLUSION_PATTERN = joinPatterns(

@@ -13,9 +13,10 @@ const JOB_TITLES = toAlternation(`
 const GENERIC_NOUNS = toAlternation(`
   체험단 기자단 협찬 협업 캠페인 서포터즈 리뷰어 인플루언서 크리에이터 블로거 회원 고객 작가 신부 신랑 예신 예비
 사람 언니 오빠 누나 엄마 아빠 동생 친구 남편 아내 짝꿍 예랑
-  블로그 인스타그램 인스타 릴스 피드 스토리 유튜브 쇼츠 클립 틱톡 스레드 네이버 영수증 구매평 카카오톡 알림톡
+  블로그 인스타그램 인스타 릴스 피드 스토리 유튜브 쇼츠 클립 틱톡 스레드 네이버 영수증 구매평 스마트스토어 자사몰 쿠팡 카카오톡 알림톡
   리뷰 후기 포스팅 콘텐츠 게시물 영상 글 원고 원고료 고료 협찬비 광고비 초안 보도자료 가이드라인 가이드 미션 키워드
   방문 배송 구매 재택 체험 예약 발송 출고 수령 등록 작성 제출 업로드 발행 게재 게시 배포 배정 진행 촬영 숙박 상담 시식
+  응모 지원 참여 접수 확인 입력 임박 현재 현황 단계 대기 명단 배송지
   선정 당첨 발표 결과 모집 신청 확정 완료 변경 정정 수정 연장 취소 안내 알림 공지 소식 요청 의뢰 제안 문의 전달 정리 축하 감사 초대 초청 홍보 알리기
   마감 기한 기간 일정 날짜 일시 시간 장소 위치 주소 채널 매체 유형 구분 상태 번호 정보 상세 내역 내용 조건 사항 제공 혜택 검색 커뮤니티 마이페이지 홈
   브랜드 업체 매장 제품 상품 광고주 대행사 주최자 쇼핑몰 회사 가게 전문 신상 신제품 신메뉴 관련 최종 필수 메모 대화 도착 주제
@@ -27,7 +28,7 @@ const FUNCTION_WORDS = toAlternation(`
 그리고 그럼 혹시 먼저 다시 직접 아직 이미 바로 너무 정말 역시 같은 나의 좋은 위한 대한 여보 자기 자기야 그거 이거 됐어 맞아 있어 했어 문을 후 전 뒤`);
 
 const PARTICLES =
-  '으로|에서|에게|께서|이랑|이고|이라|인데|이야|이요|[은는이가을를의에엔로와과도만랑야요]';
+  '으로|에서|에게|께서|이랑|이고|이라|인데|이야|이요|[은는이가을를의에엔로와과도만랑야요인해]';
 
 export const NON_NAME_WORD_PATTERN = joinPatterns(
   new RegExp(`^(?:${GENERIC_NOUNS}|${JOB_TITLES}){1,4}(?:${PARTICLES}){0,2}$`),
@@ -35,7 +36,7 @@ export const NON_NAME_WORD_PATTERN = joinPatterns(
     `^(?:${FUNCTION_WORDS}|${PARTICLES}|${SITE_NAME_PATTERN.source})$`,
   ),
   // Verb and adjective endings.
-  /(?:니다|니까|[어아에예해세게네고려돼나까구데지]요|[는던죠께]|[하되으주오가리드]신|[하되]실|[해어아라셔와돼려]서|[는인]데|[하되으]면|[하이되]며|[하되시리]고|드[린릴]|지만|으로|부터|까지|님|대행사|대리|[팀실과]장|..팀|사무국|를|(?<=..)(?<![마노가고])을)$/,
+  /(?:니다|니까|[어아에예해세게네고려돼나까구데지]요|[는던죠께]|[하되으주오가리드]신|[하되]실|[해어아라셔와돼려]서|[는인]데|[하되으시]면|[하이되]며|[하되시리이]고|드[린릴]|[보하으]러|지만|으로|부터|까지|님|대행사|대리|[팀실과]장|..팀|사무국|를|(?<=..)(?<![마노가고])을)$/,
   /^[가-힣]{2}[한된할](?<=(?:단장|준비|오픈|첨부|위치|신청|선정|당첨|확정|출시|진행|안내|예약|요청|완성|방문).)$/,
   /^[\d.,]+(?:건|편|회|명|개|월|년|일|인|차)?$|^[ㄱ-ㅣ]+$/,
 );
@@ -67,6 +68,10 @@ const REGION = `(?:${toAlternation(`
 
 /** Campaign sites put the district in brackets before the name. */
 export const REGION_PATTERN = new RegExp(`^${REGION}`);
+
+/** A sender tag that names a campaign site, known or not: "[모두의리뷰]", "[체험마당 알림]". */
+export const SITE_TAG_PATTERN =
+  /^\S*(?:리뷰|체험|블로그|캠페인)\S*(?: 알림| 안내)?$/;
 
 interface NameContext {
   before?: RegExp;
@@ -110,7 +115,18 @@ export const NAME_CONTEXTS: NameContext[] = [
       /^['"]? ?(?:입니[다더]|이에요|예요|인데요|이?라고 (?:합니다|해요)|이?라는 )/,
     score: 7,
   },
+  // After a topic, the copula states a fact and introduces nobody: "주차는 건물 지하입니다".
+  {
+    before: /^(?:[이본] )?(?!저|여기|이름|브랜드|업체|매장|제품)\S+[은는] $/,
+    after: /^(?:입니다|이에요|예요)/,
+    score: -7,
+  },
+  // A breadcrumb names a category.
+  {before: /^[^<]+ > $/, score: -7},
+  {before: /(?:체험단|기자단|캠페인) ['"「『<]$/, score: 4},
   {after: /^에서 /, score: 3},
+  // A note starts with the name and continues with the schedule.
+  {before: /^$/, after: /^ (?:방문|블로그|인스타|릴스)/, score: 2},
   {
     before:
       /(?:체험단|기자단|협찬|제안|요청|안내|초대|초청|협업|니다|placement|invitation|collaboration|details|you) ?(?:[-:|] |\()$/i,
@@ -134,6 +150,7 @@ const BUSINESS_TYPES = toAlternation(`
 
 const CATEGORIES = toAlternation(`
   맛집 뷰티 여행 숙소 화장품 웨딩 신혼 예물 예복 스냅 부케 반지 청첩장 메이크업 혼수 살림 가전 댄스 팝업 스토어
+  예비부부 신혼부부 결준 답례품 육아맘 육아 주부 대학생 직장인 반려동물 반려견 강아지 고양이 간식 스킨케어 생활 리빙 주방 용품 패션 디지털 건강 디저트
   봄 여름 가을 겨울 시즌 맞이 신년 새해 설 추석 선물 세트 주말 평일 무료 오픈 기념 할인 이벤트 시식회 투어`);
 
 /** The last word of a business name. */

@@ -1,0 +1,44 @@
+/** @jest-environment node */
+import {readDrafts, readOnlyDraft} from './support';
+
+test.each(
+  Object.entries({
+    'a to-do list whose deadline and platform are separate items':
+      '과제 마감 5/14\n블로그 스킨 바꾸기',
+    'a mail with a platform in its footer':
+      'Three books are due May 17.\nFind us on Instagram.',
+    'a rejection in a status field':
+      '솔바람 캠핑장 체험단\n리뷰 마감 5/20\n결과: 미선정',
+    'an indirect rejection':
+      '신청해 주셔서 감사합니다. 달빛초밥 체험단(리뷰 마감 5/20)은 이번에는 인연이 닿지 않았습니다.',
+    'a rejection that lists several campaigns':
+      '아래 체험단에 선정되지 않았습니다\n1. 달빛초밥 블로그 5/20까지\n2. 단비카페 인스타 5/22까지',
+    'a waiting list': '하람 필라테스 체험단 예비 3번입니다. 리뷰 마감 5/25',
+    'a cancelled sponsorship':
+      'The Birch Soap sponsorship (blog due May 20) was cancelled.',
+    'an approved review':
+      '다온 족발 체험단 리뷰가 승인되었습니다. 리뷰 마감 5/5',
+    'a tagged advertisement with a review period':
+      '(광고) 햇살 선크림 체험단\n리뷰 기간 5/10~5/25',
+    'a prize draw':
+      '5/31까지 인스타에 후기를 올려주시면 추첨을 통해 쿠폰을 드립니다',
+  }),
+)('returns no draft for %s', async (_description, text) => {
+  expect(await readDrafts(text)).toEqual([]);
+});
+
+test.each(
+  Object.entries({
+    'a note whose deadline has no subject': '들녘화로\n블로그\n마감 5/20',
+    'a notice with a conditional cancellation':
+      '들녘화로 체험단\n리뷰 마감 5/20\n지각 시 선정 취소됨',
+    'an offer that expresses regret':
+      '아쉽지만 이번엔 제품만 제공돼요. 솔솔 핸드크림 협찬, 인스타 마감 5/20',
+    'a request that quotes a call to apply':
+      "미래코딩 기자단입니다. '지금 신청하세요' 문구를 넣어서 블로그 5/20까지 올려주세요.",
+  }),
+)('keeps the deadline of %s', async (_description, text) => {
+  const draft = await readOnlyDraft(text);
+
+  expect(draft.reviewDeadline).toBe('2027-05-20');
+});
