@@ -153,6 +153,8 @@ test.each(
       '결준 체험단 두 개\n고운등 5/6 방문 블로그 5/10 마감\n달섬 5/7 방문 인스타 5/13 마감',
     'a new topic follows a deadline':
       '모래알 카페는 블로그 5/10까지, 들꽃 공방은 인스타 5/13까지',
+    'each has a visit, below the name of their sender':
+      '고운날 플래너입니다.\n1. 모래알 5/5 방문, 블로그 5/10까지\n2. 들꽃 5/7 방문, 인스타 5/13까지',
   }),
 )('splits campaigns when %s', async (_description, text) => {
   expect(await readDrafts(text)).toMatchObject([

@@ -136,6 +136,13 @@ function repeatsPlatform(listed: ListedCampaign[]): boolean {
   return new Set(names).size < names.length;
 }
 
+/** One campaign has one visit and one publish date. */
+function repeatsEvent(listed: ListedCampaign[]): boolean {
+  return (['visitAt', 'publishAt'] as const).some(
+    field => listed.filter(({campaign}) => campaign[field] !== null).length >= 2,
+  );
+}
+
 /** An introduction that names one business makes the list below it the details of one campaign. */
 function introducesOneCampaign(
   sentences: ParsedSentence[],
@@ -148,6 +155,7 @@ function introducesOneCampaign(
     hasIntroducedName(introduction) &&
     !CAMPAIGN_COUNT_PATTERN.test(joinProse(introduction)) &&
     !repeatsPlatform(listed) &&
+    !repeatsEvent(listed) &&
     listed.filter(
       ({section}) =>
         CAMPAIGN_TYPE_PATTERN.test(joinProse(section)) ||
