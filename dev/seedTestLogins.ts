@@ -15,7 +15,7 @@ import type {Login} from './testLogins';
 
 const TIMEZONE = 'Asia/Seoul';
 // Enough history for the oldest fees to be settled.
-const CAMPAIGN_COUNT = 48;
+const CAMPAIGN_COUNT = 240;
 const WEDDING_OFFSET_DAYS = 180;
 
 const WEDDING_ITEMS: [
