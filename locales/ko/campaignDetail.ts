@@ -47,8 +47,7 @@ export const campaignDetail = {
   cancelled: '캠페인을 취소했어요',
   deletion: {
     title: '캠페인을 삭제할까요?',
-    message:
-      '{{dayCount}}일 동안은 설정의 ‘최근 삭제’에서 복원할 수 있어요.',
+    message: '{{dayCount}}일 동안은 설정의 ‘최근 삭제’에서 복원할 수 있어요.',
     done: '캠페인을 삭제했어요',
   },
   deleted: {

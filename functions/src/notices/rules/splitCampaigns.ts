@@ -139,7 +139,8 @@ function repeatsPlatform(listed: ListedCampaign[]): boolean {
 /** One campaign has one visit and one publish date. */
 function repeatsEvent(listed: ListedCampaign[]): boolean {
   return (['visitAt', 'publishAt'] as const).some(
-    field => listed.filter(({campaign}) => campaign[field] !== null).length >= 2,
+    field =>
+      listed.filter(({campaign}) => campaign[field] !== null).length >= 2,
   );
 }
 
