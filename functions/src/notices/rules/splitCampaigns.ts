@@ -136,11 +136,19 @@ function repeatsPlatform(listed: ListedCampaign[]): boolean {
   return new Set(names).size < names.length;
 }
 
+function countStatedDates(
+  campaigns: StatedCampaign[],
+  field: 'visitAt' | 'publishAt',
+): number {
+  return campaigns.filter(campaign => campaign[field] !== null).length;
+}
+
 /** One campaign has one visit and one publish date. */
 function repeatsEvent(listed: ListedCampaign[]): boolean {
-  return (['visitAt', 'publishAt'] as const).some(
-    field =>
-      listed.filter(({campaign}) => campaign[field] !== null).length >= 2,
+  const campaigns = listed.map(({campaign}) => campaign);
+  return (
+    countStatedDates(campaigns, 'visitAt') >= 2 ||
+    countStatedDates(campaigns, 'publishAt') >= 2
   );
 }
 
@@ -180,7 +188,7 @@ function readSections({shared, sections}: Sections): ListedCampaign[] {
 function areSeparateCampaigns(campaigns: StatedCampaign[]): boolean {
   const nameCount = new Set(campaigns.map(({title}) => title)).size;
   const postingCount = campaigns.filter(hasPostingDate).length;
-  const visitCount = campaigns.filter(({visitAt}) => visitAt !== null).length;
+  const visitCount = countStatedDates(campaigns, 'visitAt');
   return nameCount >= 2 && Math.max(postingCount, visitCount) >= 2;
 }
 

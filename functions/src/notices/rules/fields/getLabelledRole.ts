@@ -31,7 +31,10 @@ const FEE_LABEL_PATTERN = joinPatterns(
   AMOUNT_LABELS.articleFee,
   AMOUNT_LABELS.sponsorFee,
 );
-const POSTING_PATTERN = joinPatterns(DATE_LABELS.content, DATE_LABELS.publish);
+const POSTING_LABEL_PATTERN = joinPatterns(
+  DATE_LABELS.content,
+  DATE_LABELS.publish,
+);
 
 /** Words that lead to the next date belong to that date. */
 export function getClause({
@@ -121,7 +124,7 @@ function isOtherSubmission(date: LabelledDate): boolean {
   const clause = getClause(date).replace(GENERIC_SUBMISSION_PATTERN, '');
   return (
     /[가-힣]{2}(?<!기간|기한|마감|날짜)[은는] /.test(clause) &&
-    !POSTING_PATTERN.test(clause)
+    !POSTING_LABEL_PATTERN.test(clause)
   );
 }
 
@@ -158,7 +161,9 @@ function limitsPosting(date: LabelledDate): boolean {
     SUBJECT_GAP_PATTERN.test(labelGap) &&
     !/고 $/.test(clauseBefore);
   const clause = getClause(date).replace(/\S* ?체험단/g, '');
-  return isLimit(date) && !isLabelTheSubject && POSTING_PATTERN.test(clause);
+  return (
+    isLimit(date) && !isLabelTheSubject && POSTING_LABEL_PATTERN.test(clause)
+  );
 }
 
 function getVisitRole(date: LabelledDate): DateRole {
@@ -205,7 +210,7 @@ function getUnrelatedRole(date: LabelledDate): DateRole | null {
     return 'deadline';
   }
   const isPostingClause =
-    POSTING_PATTERN.test(date.clauseAfter) &&
+    POSTING_LABEL_PATTERN.test(date.clauseAfter) &&
     !date.hasNextInClause &&
     !REPORTED_SPEECH_PATTERN.test(date.clauseAfter);
   return isPostingClause && !date.label?.isAdjacent ? null : 'unrelated';
