@@ -72,7 +72,7 @@ async function applyPage(store: SyncStore, page: SyncPage): Promise<void> {
   );
 }
 
-/** A full pull drops the clean records that the server lacks, so lost ones are marked dirty first. */
+/** A full pull drops the clean records that the server lacks, so `isServerBehind` first marks all of them dirty. */
 function startFullPull(
   store: SyncStore,
   {isServerBehind}: SyncReset,
