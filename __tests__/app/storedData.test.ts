@@ -62,7 +62,13 @@ describe('device data in format version 1', () => {
     expect(records.at(-1).data.title).toBe('Unsynced campaign');
   });
 
-  test('keeps the pending draft and analyses the two queued shares', async () => {
+  test('shows the pending draft', async () => {
+    await pressControl('Continue');
+
+    expect(screen.getByText('Found 1 schedule')).toBeOnTheScreen();
+  });
+
+  test('adds a draft for each of the two queued shares', async () => {
     await pressControl('Continue');
     await emitEvent(() => device.setOnline(true));
 
