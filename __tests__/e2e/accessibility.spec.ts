@@ -104,6 +104,21 @@ for (const language of ['ko', 'en']) {
         await checkScreen(page, 'Onboarding');
       });
 
+      test('the Restore screen is accessible', async ({openDevice}) => {
+        const device = await openDevice(deviceOptions);
+        const {page} = device;
+        // A route that is never fulfilled stalls the request.
+        await page.route('**/syncPull', () => {});
+        await device.signIn(await createAccount());
+        await page.getByText(t('account.restore.loading.title')).waitFor();
+        await checkScreen(page, 'RestoreLoading');
+
+        await device.goOffline();
+        await device.launchApp();
+        await page.getByText(t('account.restore.offline.title')).waitFor();
+        await checkScreen(page, 'RestoreOffline');
+      });
+
       test('the signed-in screens are accessible', async ({openDevice}) => {
         const device = await openDevice(deviceOptions);
         const {page} = device;
