@@ -203,3 +203,11 @@ test.each([
 
   expect(draft.reviewDeadline).toBe('2027-05-26');
 });
+
+test('counts from a chat timestamp with a two-digit year', async () => {
+  const draft = await readOnlyDraft(
+    '[5/2/27, 6:02 PM] Saffron Kite: Your sponsored blog post is due the day after tomorrow',
+  );
+
+  expect(draft.reviewDeadline).toBe('2027-05-04');
+});

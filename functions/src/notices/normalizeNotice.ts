@@ -27,6 +27,7 @@ export function normalizeNotice(text: string): string {
     .replace(EMOJI_PATTERN, ' ')
     .replace(/[‐-―−]/g, '-')
     .replace(/[ㆍ・]/g, '·')
+    .replace(/[│┃]/g, '|')
     .replace(/[〔【]/g, '[')
     .replace(/[〕】]/g, ']')
     .replace(/[‘’]/g, "'")

@@ -33,6 +33,13 @@ function isDayQuoted({day, isMonthEnd, dayOffset, quote}: StatedDate): boolean {
   );
 }
 
+/** A timestamp shows its year as "2027", or as the end of "5/25/27". */
+function isYearWritten(date: string, textKey: string): boolean {
+  return [date.slice(0, 4), `/${date.slice(2, 4)}`].some(year =>
+    textKey.includes(year),
+  );
+}
+
 function checkDate(
   date: StatedDate | null,
   textKey: string,
@@ -47,7 +54,7 @@ function checkDate(
     writtenOn:
       writtenOn !== null &&
       isLocalDate(writtenOn) &&
-      textKey.includes(writtenOn.slice(0, 4))
+      isYearWritten(writtenOn, textKey)
         ? writtenOn
         : null,
   };

@@ -18,6 +18,7 @@ import {
   CONDITION_PATTERN,
   MIN_SIGNAL_SCORE,
   NO_WORK_PATTERN,
+  OTHER_TOPIC_PATTERN,
   REJECTION_SIGNALS,
 } from './vocabulary/outcomes';
 import type {SignalTable} from './vocabulary/outcomes';
@@ -106,6 +107,11 @@ export function isCampaign(
   const hasTradeTerm =
     TRADE_TERM_PATTERN.test(prose) || campaign.siteName !== null;
   const hasPlatform = campaign.reviewTargets.length > 0;
+  const isComplete =
+    hasTradeTerm && hasPostingDate(campaign) && sentences.some(schedulesPost);
+  if (!isComplete && !assignsWork(prose) && OTHER_TOPIC_PATTERN.test(prose)) {
+    return false;
+  }
   const hasVisit =
     campaign.visitAt !== null || campaign.visitWindowEnd !== null;
   const hasArrangement =

@@ -6,13 +6,14 @@ import type {
 } from '../noticeExtractor';
 import {
   assignDateRoles,
+  isLabelledPostingDate,
   readDate,
   selectDate,
   toStatedDate,
 } from './fields/assignDateRoles';
 import type {AssignedDate} from './fields/assignDateRoles';
 import {isStatedAsDeadline} from './fields/getLabelledRole';
-import {readDeadlines} from './fields/readDeadlines';
+import {asksForPost, readDeadlines} from './fields/readDeadlines';
 import {readDetails} from './fields/readDetails';
 import {readKind} from './fields/readKind';
 import {readMoney} from './fields/readMoney';
@@ -62,10 +63,7 @@ function reassignArticleDates(assignedDates: AssignedDate[]): AssignedDate[] {
       ? {...date, role: 'publish'}
       : date,
   );
-  const hasPostingDate = dates.some(
-    ({role, isLabelled}) =>
-      isLabelled && (role === 'publish' || role === 'deadline'),
-  );
+  const hasPostingDate = dates.some(isLabelledPostingDate);
   const unexplainedDates = dates.filter(
     date => date.role === 'visit' && !date.isLabelled,
   );
@@ -118,7 +116,11 @@ export function readCampaign(
     visit !== null ||
     (kind !== 'articlePublish' &&
       (VISIT_OFFER_PATTERN.test(prose) || !DELIVERY_PATTERN.test(prose)));
-  const deadlines = readDeadlines(sentences, dates);
+  const deadlines = readDeadlines(
+    sentences,
+    dates,
+    sharedKind !== null || asksForPost(sentences),
+  );
   const platformNames = new Set([
     ...readPlatformNames(sentences),
     ...deadlines.byPlatformName.keys(),

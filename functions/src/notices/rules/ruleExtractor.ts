@@ -2,9 +2,9 @@ import type {NoticeExtractor, StatedCampaign} from '../noticeExtractor';
 import {isAdvertisement, isCampaign} from './campaignEvidence';
 import {readLines} from './layout/readLines';
 import {splitSentences} from './layout/splitSentences';
+import {splitCampaigns} from './lists/splitCampaigns';
 import {findMentions} from './mentions/findMentions';
 import {readCampaign} from './readCampaign';
-import {splitCampaigns} from './splitCampaigns';
 
 async function extractCampaigns(text: string): Promise<StatedCampaign[]> {
   const sentences = splitSentences(readLines(text)).map(findMentions);

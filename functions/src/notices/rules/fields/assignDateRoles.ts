@@ -4,6 +4,7 @@ import {isCalendarDay} from '../mentions/findDays';
 import type {DateParts} from '../mentions/findDays';
 import {findLabels, quoteWithLabel} from '../mentions/findLabels';
 import type {ParsedSentence} from '../mentions/findMentions';
+import {findTimes} from '../mentions/findTimes';
 import {findTerms} from '../textSpans';
 import {CAMPAIGN_TYPE_PATTERN} from '../vocabulary/campaigns';
 import {
@@ -39,8 +40,14 @@ function inferRole(date: LabelledDate, topic: DateRole | null): DateRole {
   if (isLimit(date)) {
     return 'deadline';
   }
-  if ((date.isRevision || date.isSuperseded) && !parts.time) {
-    return topic ?? 'visit';
+  if (
+    (date.isRevision || date.isSuperseded) &&
+    !parts.time &&
+    findTimes(date.after).length === 0
+  ) {
+    return date.label?.value === 'content' && topic !== 'publish'
+      ? 'deadline'
+      : (topic ?? 'visit');
   }
   if (parts.time) {
     return 'visit';
@@ -102,6 +109,13 @@ export function assignDateRoles(sentences: ParsedSentence[]): AssignedDate[] {
     }
   }
   return assignedDates;
+}
+
+export function isLabelledPostingDate({
+  role,
+  isLabelled,
+}: AssignedDate): boolean {
+  return isLabelled && (role === 'publish' || role === 'deadline');
 }
 
 function quoteDate(date: AssignedDate): string {

@@ -3,7 +3,8 @@ import {REVIEW_PERIOD_PATTERN} from '../vocabulary/campaigns';
 import {POST_PATTERN} from '../vocabulary/dates';
 import type {AssignedDate} from './assignDateRoles';
 import {findNames} from './findNames';
-import {getClause, isStatedAsDeadline} from './getLabelledRole';
+import {getClause, isLimit, isStatedAsDeadline} from './getLabelledRole';
+import {findPlatformNames} from './readPlatforms';
 
 /** How clearly a phrase states the review deadline, in ascending order. */
 export const CONFIDENCE = {
@@ -51,7 +52,9 @@ function hasExplicitLabel({
 
 export function getDateConfidence(date: AssignedDate): number {
   if (!date.isLabelled) {
-    return CONFIDENCE.unlabelled;
+    const limitsPlatform =
+      isLimit(date) && findPlatformNames(date.before).length > 0;
+    return limitsPlatform ? CONFIDENCE.distantLabel : CONFIDENCE.unlabelled;
   }
   if (hasOtherSubject(date)) {
     return CONFIDENCE.otherSubject;

@@ -16,6 +16,7 @@ import {
   LIMIT_BEFORE_PATTERN,
   ON_DAY_AFTER_PATTERN,
   POST_TOPIC_PATTERN,
+  QUOTED_COPY_BEFORE_PATTERN,
   REPORTED_SPEECH_PATTERN,
   STAY_PATTERN,
   SUBJECT_GAP_PATTERN,
@@ -64,7 +65,7 @@ export function isCasualDay(parts: DateParts): boolean {
   );
 }
 
-/** True for "월~금", "둘째 주 금요일" and the "어제" of a passing remark. */
+/** True for "월~금", "둘째 주 금요일", the "어제" of a passing remark and a date in quoted copy. */
 function namesNoScheduledDay({
   value,
   label,
@@ -78,7 +79,8 @@ function namesNoScheduledDay({
     (parts.dayOffset ?? 0) < 0 &&
     label?.value !== 'receipt' &&
     label?.value !== 'visit';
-  return isWeekdayRange || isUnanchored || isPastRemark;
+  const isQuotedCopy = QUOTED_COPY_BEFORE_PATTERN.test(clauseBefore);
+  return isWeekdayRange || isUnanchored || isPastRemark || isQuotedCopy;
 }
 
 function hasExclusion({

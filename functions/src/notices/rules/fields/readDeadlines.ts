@@ -2,7 +2,12 @@ import type {StatedDeadline} from '../../noticeExtractor';
 import {joinProse} from '../mentions/findMentions';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
 import {CAMPAIGN_TYPE_PATTERN, REVIEW_PATTERN} from '../vocabulary/campaigns';
-import {DATE_LABELS} from '../vocabulary/dates';
+import {
+  DATE_LABELS,
+  EXTENSION_REFUSAL_PATTERN,
+  EXTENSION_REQUEST_PATTERN,
+  POST_PATTERN,
+} from '../vocabulary/dates';
 import {filterDates, toStatedDate} from './assignDateRoles';
 import type {AssignedDate} from './assignDateRoles';
 import {
@@ -29,7 +34,7 @@ interface Candidate {
 const MAX_OFFSET_COUNT = 20;
 const SHARED_KEY = '';
 
-function asksForPost(sentences: ParsedSentence[]): boolean {
+export function asksForPost(sentences: ParsedSentence[]): boolean {
   const prose = joinProse(sentences);
   const hasDatedContent = sentences.some(
     sentence =>
@@ -42,12 +47,50 @@ function asksForPost(sentences: ParsedSentence[]): boolean {
   );
 }
 
+/** A requested deadline does not replace the first one when a later sentence refuses it. */
+function dropRefusedExtensions(
+  deadlines: AssignedDate[],
+  sentences: ParsedSentence[],
+): AssignedDate[] {
+  const refusalIndex = sentences.findLastIndex(({prose}) =>
+    EXTENSION_REFUSAL_PATTERN.test(prose),
+  );
+  return deadlines.filter(
+    ({sentence, sentenceIndex}, index) =>
+      index === 0 ||
+      sentenceIndex >= refusalIndex ||
+      !EXTENSION_REQUEST_PATTERN.test(sentence.text),
+  );
+}
+
+function namesPostOrDeadline(text: string): boolean {
+  return POST_PATTERN.test(text) || DATE_LABELS.deadline.test(text);
+}
+
+/** A notice with a publish date needs no deadline, so only one that names the post counts. */
+function getMinConfidence(
+  candidates: Candidate[],
+  dates: AssignedDate[],
+  isPostRequested: boolean,
+): number {
+  if (filterDates(dates, 'publish').length > 0) {
+    return CONFIDENCE.bareNumber;
+  }
+  const hasLabelledCandidate = candidates.some(
+    ({confidence}) => confidence > CONFIDENCE.unlabelled,
+  );
+  return isPostRequested && !hasLabelledCandidate
+    ? CONFIDENCE.unlabelled
+    : CONFIDENCE.otherSubject;
+}
+
 function listCandidates(
   sentences: ParsedSentence[],
   dates: AssignedDate[],
+  isPostRequested: boolean,
 ): Candidate[] {
   const deadlines = dropImplausibleDeadlines(
-    filterDates(dates, 'deadline'),
+    dropRefusedExtensions(filterDates(dates, 'deadline'), sentences),
     dates,
   );
   const dateCandidates = deadlines.map((date, index) => ({
@@ -65,19 +108,23 @@ function listCandidates(
     .slice(0, MAX_OFFSET_COUNT)
     .flatMap(mention => {
       const deadline = readOffsetDeadline(mention, dates);
-      return deadline ? {deadline, mention, confidence: CONFIDENCE.offset} : [];
+      // "14일 이내 새 제품으로 바꿔드립니다" changes a product, not the deadline.
+      const isRevision =
+        mention.isRevision && namesPostOrDeadline(mention.sentence.text);
+      return deadline
+        ? {
+            deadline,
+            mention: {...mention, isRevision},
+            confidence: CONFIDENCE.offset,
+          }
+        : [];
     });
   const candidates: Candidate[] = [...dateCandidates, ...offsetCandidates];
-  const acceptsUnlabelled =
-    candidates.every(({confidence}) => confidence === CONFIDENCE.unlabelled) &&
-    filterDates(dates, 'publish').length === 0 &&
-    asksForPost(sentences);
+  const minConfidence = getMinConfidence(candidates, dates, isPostRequested);
   return candidates
     .filter(
       ({confidence, mention}) =>
-        confidence > CONFIDENCE.unlabelled ||
-        mention.isRevision ||
-        acceptsUnlabelled,
+        confidence >= minConfidence || mention.isRevision,
     )
     .sort(
       (left, right) => left.mention.sentenceIndex - right.mention.sentenceIndex,
@@ -89,17 +136,25 @@ function findOwnPlatformNames({
   clauseBefore,
   clauseAfter,
   hasNextInClause,
+  sentence,
 }: Mention<unknown>): string[] {
-  const contexts = [clauseBefore, hasNextInClause ? '' : clauseAfter, before];
+  const contexts = [
+    clauseBefore,
+    hasNextInClause ? '' : clauseAfter,
+    before,
+    sentence.rowHeading,
+  ];
   return contexts.map(findPlatformNames).find(names => names.length > 0) ?? [];
 }
 
+/** With `isPostRequested`, a lone "5/19까지" is the deadline. */
 export function readDeadlines(
   sentences: ParsedSentence[],
   dates: AssignedDate[],
+  isPostRequested: boolean,
 ): Deadlines {
   const selected = new Map<string, Candidate>();
-  for (const candidate of listCandidates(sentences, dates)) {
+  for (const candidate of listCandidates(sentences, dates, isPostRequested)) {
     const {mention, confidence} = candidate;
     const platformNames = findOwnPlatformNames(mention);
     if (mention.isRevision && platformNames.length === 0) {

@@ -7,7 +7,7 @@ import {selectDate, toStatedDate} from './assignDateRoles';
 import type {AssignedDate} from './assignDateRoles';
 
 const KOREAN_BASE_PATTERN =
-  /[^\s:(,]{1,10}(?: 완료일?)?(?: ?(?:이?후|뒤|날(?:로?부터)?|기준|로?부터|고|서|일)[,로]?){1,2} ?\+?$|[^\s:(,]{1,10} ?$/;
+  /[^\s:(,]{1,10}(?: 완료일?| 받(?:으신|은))?(?: ?(?:이?후|뒤|날(?:로?부터)?|기준|로?부터|고|서|일)[,로]?){1,2} ?\+?$|[^\s:(,]{1,10} ?$/;
 const ENGLISH_BASE_PATTERN =
   /^ (?:of|after|from) (?:(?:your|the|it|you) )?[\w-]+/i;
 const POSTING_LABELS: DateLabel[] = ['content', 'publish', 'deadline'];
@@ -57,7 +57,7 @@ function limitsPosting(
   );
 }
 
-/** Finds a base that is itself a date in the text: "오늘부터", "선정일로부터", "체크아웃 후". */
+/** Finds a base that is itself a date in the text: "오늘부터", "선정일로부터", "from today". */
 function findBaseDate(
   offset: Mention<number>,
   base: OffsetBase,
@@ -78,13 +78,15 @@ function findBaseDate(
       ) ?? null
     );
   }
-  const previousDate = dates.findLast(
-    date => date.sentence === offset.sentence && date.end <= offset.start,
+  const {text} = offset.sentence;
+  return (
+    dates.find(
+      date =>
+        date.sentence === offset.sentence &&
+        (/^ ?(?:로?부터|기준) ?$/.test(text.slice(date.end, offset.start)) ||
+          /^ (?:from|of) $/.test(text.slice(offset.end, date.start))),
+    ) ?? null
   );
-  const gap = offset.sentence.text.slice(previousDate?.end, offset.start);
-  return previousDate && /^ ?(?:로?부터|기준) ?$/.test(gap)
-    ? previousDate
-    : null;
 }
 
 /** Returns `null` when the period is not a review deadline, or counts from an unknown event. */

@@ -90,7 +90,9 @@ function listSentenceCandidates(
     const score =
       scoreName(name, sentence, index) + (isTagged ? SCORES.brandTag : 0);
     const isCommonNoun =
-      isSentenceCase(name, prose) || CATEGORY_ONLY_PATTERN.test(name.value);
+      name.value.length === 1 ||
+      isSentenceCase(name, prose) ||
+      CATEGORY_ONLY_PATTERN.test(name.value);
     return {
       name: name.value,
       score: isCommonNoun ? score * COMMON_NOUN_WEIGHT : score,

@@ -29,7 +29,7 @@ function scoreVisit({
     return 0;
   }
   const hasLabel = isLabelled || NEUTRAL_DATE_LABEL_PATTERN.test(before);
-  return isRevision ? 3 : Number(hasLabel) + Number(hasTime);
+  return isRevision ? 4 : Number(hasLabel) + 2 * Number(hasTime);
 }
 
 /**

@@ -1,6 +1,7 @@
 import {en, ko} from 'chrono-node';
 import {toLocalDate} from '../../../../../lib/Domain/dates';
 import type {LocalDate} from '../../../../../lib/Domain/dates';
+import {CORRECTION_LINE_PATTERN} from '../vocabulary/dates';
 import {
   BOILERPLATE_LINE_PATTERN,
   CHAT_DAY_HEADER_PATTERN,
@@ -19,8 +20,8 @@ export interface Line {
   writtenOn: LocalDate | null;
   speaker: string | null;
   isSubject: boolean;
-  /** True in a mail that quotes an older one, whose values it overrides. */
-  isReply: boolean;
+  /** True in a correction, and in a mail that quotes an older one. Its values override earlier ones. */
+  isRevision: boolean;
 }
 
 const MAX_TIMESTAMP_LENGTH = 80;
@@ -87,7 +88,7 @@ function readMessageLines(texts: string[], isReply: boolean): Line[] {
           writtenOn,
           speaker,
           isSubject: SUBJECT_PREFIX_PATTERN.test(text),
-          isReply,
+          isRevision: isReply || CORRECTION_LINE_PATTERN.test(body),
         };
   });
 }

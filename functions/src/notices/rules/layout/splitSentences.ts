@@ -9,8 +9,10 @@ import type {Line} from './readLines';
 export interface Sentence extends Line {
   /** What the sentence starts; `null` inside a line. */
   opens: 'tableRow' | 'numberedItem' | 'bulletItem' | 'line' | null;
-  /** The column header or the short line above, which labels a value that stands alone. */
+  /** The column header, the short line above or the question before, which labels a value that stands alone. */
   heading: string;
+  /** The first cell of the table row, or an empty string outside a table. */
+  rowHeading: string;
 }
 
 const MAX_HEADING_LENGTH = 20;
@@ -38,7 +40,7 @@ function isTableHeader(cells: string[]): boolean {
 }
 
 function getLineOpening(text: string): Sentence['opens'] {
-  if (NUMBER_MARKER_PATTERN.test(text)) {
+  if (NUMBER_MARKER_PATTERN.test(text.replace(BULLET_MARKER_PATTERN, ''))) {
     return 'numberedItem';
   }
   return BULLET_MARKER_PATTERN.test(text) ? 'bulletItem' : 'line';
@@ -46,19 +48,29 @@ function getLineOpening(text: string): Sentence['opens'] {
 
 function removeListMarker(text: string): string {
   return text
-    .replace(NUMBER_MARKER_PATTERN, '')
-    .replace(BULLET_MARKER_PATTERN, '');
+    .replace(BULLET_MARKER_PATTERN, '')
+    .replace(NUMBER_MARKER_PATTERN, '');
+}
+
+function toHeading(text: string): string {
+  return isHeading(text) ? text : '';
+}
+
+function toQuestion(text: string): string {
+  return text.endsWith('?') ? toHeading(text) : '';
 }
 
 function splitLine(line: Line, previousText: string): Sentence[] {
   return removeListMarker(line.text)
     .split(SENTENCE_BREAK_PATTERN)
     .filter(text => text !== '')
-    .map((text, index) => ({
+    .map((text, index, texts) => ({
       ...line,
       text,
       opens: index === 0 ? getLineOpening(line.text) : null,
-      heading: index === 0 && isHeading(previousText) ? previousText : '',
+      heading:
+        index === 0 ? toHeading(previousText) : toQuestion(texts[index - 1]),
+      rowHeading: '',
     }));
 }
 
@@ -82,6 +94,7 @@ export function splitSentences(lines: Line[]): Sentence[] {
       text,
       opens: index === 0 ? 'tableRow' : null,
       heading: headers[index],
+      rowHeading: cells[0],
     }));
   });
 }

@@ -107,7 +107,7 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     ([, word, day]) => ({monthOffset: getPeriodOffset(word), day: Number(day)}),
   ],
   [
-    /(?<![\d./]|\d[박~-] ?|[매익]월 ?|최소 |최대 |약 )([12]?\d|3[01])일(?! ?(?:간|동안|이상|정도|전(?!까지)|차|치|분|째|권|[후뒤]|\d회)|\))/,
+    /(?<![\d./]|\d[박~-] ?|[매익]월 ?|최소 |최대 |약 |(?:배송|방문|예약|촬영) (?=\d일 전))([12]?\d|3[01])일(?! ?(?:간|동안|이상|정도|전(?!까지)|차|치|분|째|권|[후뒤]|\d회)|\))/,
     ([, day]) => ({day: Number(day)}),
   ],
   [
@@ -122,7 +122,7 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     ([, day]) => ({day: Number(day)}),
   ],
   [
-    /(?<![가-힣])낼(?: ?(모레))?(?=까지|[^가-힣]|$)|\b(day after) tomorrow/i,
+    /(?<![가-힣])낼(?: ?(모레))?(?=까지|[^가-힣]|$)|\b(?:the )?(day after) tomorrow/i,
     ([, korean, english]) => ({dayOffset: korean || english ? 2 : 1}),
   ],
   [
@@ -130,7 +130,7 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     ([, count]) => ({dayOffset: Number(count) || 0}),
   ],
   [
-    /(?<![가-힣])([금명])일(?=까지|[^가-힣]|$)/,
+    /(?<![가-힣])([금명])일(?=까지|[이은] |[^가-힣]|$)/,
     ([, word]) => ({dayOffset: word === '금' ? 0 : 1}),
   ],
   [

@@ -67,7 +67,7 @@ function addContext<Value>(
     const hasNextInClause = token.end + clauseAfter.length === nextStart;
     const isRevision =
       followsSuperseded ||
-      sentence.isReply ||
+      sentence.isRevision ||
       AGREEMENT_AFTER_PATTERN.test(after) ||
       REVISION_PATTERN.test(`${before} ${clauseAfter}`);
     const isSuperseded =

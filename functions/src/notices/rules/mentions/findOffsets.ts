@@ -69,7 +69,10 @@ const OFFSET_RULES: TokenRule<number>[] = [
     ),
     countDays,
   ],
-  [new RegExp(`${DURATION}(?= (?:after|from) )`, 'i'), countDays],
+  [
+    new RegExp(String.raw`${DURATION}(?= (?:after|from|later)\b)`, 'i'),
+    countDays,
+  ],
   [
     /(?:\bD ?|(?<=(?:방문|수령)일? ?))\+ ?(\d{1,3})일?/i,
     ([, count]) => Number(count),

@@ -27,7 +27,7 @@ export const AMOUNT_LABELS = {
     /\b(?:worth|valued?|retails?|rrp|msrp|normally|usually|voucher|credit|gift card|provided|includes)\b/,
   ),
   unrelated: joinPatterns(
-    /청구|부담|할인|추가 ?(?:비용|금액)|추가(?! ?지급)|초과|특가|예약금|보증금|계약금|위약금|잔금|회비|입장료|수강료|배송비|발송비|콜키지|적립|포인트|쿠폰|면제|빼 ?[드준주]|내셔|받습니다|이상|팔로워|조회수/,
+    /청구|부담|할인|추가 ?(?:비용|금액)|추가(?! ?지급)|초과|특가|예약금|보증금|계약금|위약금|잔금|회비|입장료|참가비|수강료|배송비|발송비|콜키지|적립|포인트|쿠폰|면제|빼 ?[드준주]|내셔|받습니다|이상|팔로워|조회수/,
     /\b(?:charged?|deposit|discount|off|sells?|costs?|followers|views|subscribers|(?:late|cancellation|entry|shipping|no-show|corkage|cleaning|booking) fee|(?:guests?|you) pays?)\b/,
   ),
 };

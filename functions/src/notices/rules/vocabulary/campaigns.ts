@@ -22,8 +22,8 @@ export const EXPERIENCE_PATTERN = joinPatterns(
 );
 
 export const SPONSORSHIP_PATTERN = joinPatterns(
-  /협찬|협업|광고비|초[대청]|대접|모시고 싶|모십니다|선물로 보내|시딩|콜라보/,
-  /\b(?:sponsor\w*|collab\w*|partnership|gift(?:ed|ing)?|pr (?:box|package)|brand deals?|invit\w+|complimentary|comped|on the house|on us|host you|our guest|a free|free from|our treat|hosting you|we'd (?:love|like))\b/,
+  /협찬|협업|광고비|초[대청]|대접|모시(?:고 싶|는 자리)|모십니다|선물로 보내|시딩|콜라보/,
+  /\b(?:sponsor\w*|collab\w*|partnership|gift(?:ed|ing)?|pr (?:box|package)|brand deals?|invit\w+|complimentary|comped|on the house|on us|host you|our guest|a free|free from|(?:our|my) treat|hosting you|we'd (?:love|like))\b/,
 );
 
 export const CAMPAIGN_TYPE_PATTERN = joinPatterns(
@@ -53,17 +53,6 @@ export const DELIVERY_PATTERN = joinPatterns(
   /\b(?:ship\w*|deliver(?:y|ed)|send(?:ing)?|sent|mail\w*|gift\w*|courier|dispatch\w*|(?:its|your) way)\b/,
 );
 
-export const ORDINAL_PATTERN =
-  /^(?:(?:또|다른|그리고|나머지) )?(?:하나는|한 ?[건곳]은|[첫두세네] ?번째|[첫둘셋넷]째|먼저|다음은|마지막|(?:first|second|third|finally|also|the other|one is)\b)/i;
-
-/** A sentence that applies to every campaign in the text. */
-export const SHARED_SENTENCE_PATTERN =
-  /^.{0,12}(?:[둘셋] 다|[두세네] ?(?:건|곳|군데|개) (?:다|모두)|공통|\b(?:both|all three)\b)/i;
-
-/** An introduction that announces several campaigns. */
-export const CAMPAIGN_COUNT_PATTERN =
-  /(?:[두세네]|다섯|[2-9]) ?(?:건|곳|군데|개(?:예요|요|입니다|$))|\b(?:two|three|four) (?:\w+ )?(?:campaigns|deals|bookings|jobs|assignments|collabs)/im;
-
 export const REVIEW_PATTERN =
   /리뷰|후기|포스팅|원고|업로드|발행|마감|\b(?:review(?! your\b)|post|article|video)\b/i;
 
@@ -73,5 +62,3 @@ export const OFFER_PATTERN =
 
 export const REVIEW_PERIOD_PATTERN =
   /(?:리뷰|후기|콘텐츠|포스팅) ?(?:등록|작성|제출|업로드)? ?(?:기간|마감|기한)|\breview (?:period|deadline|due)/i;
-
-export const CAMPAIGN_FIELD_PATTERN = /^(?:캠페인|업체|매장|건)명? ?:/;

@@ -14,28 +14,29 @@ function includeDeadlineWord(...patterns: RegExp[]): RegExp {
 export const DATE_LABELS = {
   announcement: joinPatterns(
     /발표|선정(?=[일자:\t]| [:후])|(?<=^ ?|리뷰어 )선정(?= )|당첨(?=일|자| ?후)/,
-    /\b(?:announce\w*|selection|results?|winners?|(?:best|favou?rite) (?:review|post)s?)\b/,
+    /\b(?:announce\w*|selection|(?:selected|drawn)(?= (?:on )?$)|results?|winners?|(?:best|favou?rite) (?:review|post)s?)\b/,
   ),
   unrelated: includeDeadlineWord(
     /신청|모집|접수|응모|회신|답장|답변|알려 ?주|(?:참석|진행|가능|참여) ?여부|취소|문의|고객센터|피드백|캡처|인사이트|계약서|서류/,
     /발송|출고|배송(?! ?(?:형|체험|완료|받|캠페인|[)\]]))|택배|퀵|전화 ?드|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈|샘플/,
     /할인|세일|특가|프로모션|이벤트|쿠폰|판매|예매|구매(?! ?(?:평|후기|리뷰))|주문|결제|(?:행사|축제|전시|활용|운영) ?기간|영업/,
-    /출시|런칭|론칭|오픈|개장|개막|개강|열[리립려](?!는 $)|진행되는|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실/,
-    /올리신|올려 ?주신|쓰신|작성하신|연락(?! ?드[려립])|까지 연락/,
+    /출시(?!(?: 당)?일인)|런칭|론칭|오픈|개장|개최|개막|개강|열[리립려](?!는 $)|진행되는|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실|라이브|방송/,
+    /(?:소비|유통|신고|납부) ?기한|출금|탈퇴|시험|출장/,
+    /^작성[일자] (?![:~])|올리신|올려 ?주신|쓰신|작성하신|연락(?! ?드[려립])|까지 연락/,
     /\b(?:appl(?:y|ications?)|rsvp|reply|respond|confirm by|let (?:us|me) know|tell us|sign(?:ed)?|invoices?|insights?|feedback|cancel\w*)\b/,
     /\b(?:ship\w*|dispatch\w*|warehouse|courier|(?:goes|went) out|mail(?:ed|ing)|sending|eta|returns?(?! we))\b/,
-    /\b(?:launch\w*|sale|discount|code|expires?|opens?|runs|check-?out|departure|message us|away|your \w+ from)\b/,
+    /\b(?:launch\w*|sale|discount|code|expires?|opens?|runs|check-?out|departure|leave on|I'm (?:in|there)|message us|away|your \w+ from)\b/,
   ),
   payment: includeDeadlineWord(
     /입금|정산|지급|송금|이체|페이백|환급/,
     /\b(?:pa(?:y|id|yable|yment|yout)|wired?|transfer\w*|settle\w*)\b/,
   ),
   receipt: joinPatterns(
-    /수령|도착|배송 ?완료|(?<![가-힣])(?:배송|택배)?받(?:았|음|은|으신|으셨|으시|고|아 ?보)|택배 ?(?:옴|왔)/,
+    /수령|도착|배송 ?완료|(?<![가-힣])(?:(?:배송|택배|퀵)(?:으?로 )?)?받(?:았|음|은|으[신셨시실]|고|아 ?보)|택배 ?(?:옴|왔)/,
     /\b(?:deliver(?:ed|y)|arriv(?:es?|ed|ing)|receiv(?:ed|ing)|reached you|receipt(?! review))\b/,
   ),
   draft: includeDeadlineWord(
-    /초안|초고|시안|가안|가편집본?|검수|컨펌|원고(?= ?(?:제출|전달))/,
+    /(?:(?:블로그|인스타|릴스|영상) )?초안|초고|시안|가안|가편집본?|검수|컨펌|원고(?= ?(?:제출|전달))/,
     /\b(?:drafts?|for approval|preview link)\b/,
   ),
   window: joinPatterns(
@@ -50,12 +51,13 @@ export const DATE_LABELS = {
   ),
   visit: joinPatterns(
     /방문(?!형|자)|체험(?! ?단)|이용(?!권)|일시|행사|내원|내방|참석|관람|투어|픽업|체크 ?인|입실|투숙|숙박(?!권)/,
+    /(?:시술|관리|상담|진료) ?받[가-힣]+/,
     /촬영(?!권)|상담|피팅|가봉|시술|수업|클래스|레슨|강습|시식|시음|식사(?!권)|디너(?!의)|(?<!브)런치/,
-    /오[시세셔]|와 ?주|들[러르]|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기|가야|오십|만나|자리|초[대청]/,
+    /오[시신세셔]|와 ?주|들[러르]|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|가기|가야|오십|만나|자리|초[대청]/,
     /\b(?:visit\w*|invit\w+|host\w*|join us|have you|see you|com(?:e|ing)(?! your way)|went|going|check-?in|arrival|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
   ),
   deadline: joinPatterns(
-    /마감|기한|데드라인/,
+    /마감|기한|데드라인|(?:등록|제출|작성) ?마지막 ?날|(?<=까지로? )연장|언제까지 (?:쓰|써|올[리려])\S*/,
     /\b(?:due|deadline|cut-?off)\b|^(?:and )?no later than/,
   ),
   publish: joinPatterns(
@@ -86,26 +88,27 @@ export const DEADLINE_FIELD_PATTERN =
 
 /** A step, a rating or a ratio that is written like a date: "단계 3/4", "평점 4.5". */
 export const NON_DATE_NUMBER_PATTERN = joinPatterns(
-  /(?<=(?:(?<!\d ?)단계|현황|진행[률도]|평점|별점|점수|만족도|비율|버전|[★☆]|\b(?:step|page|progress|rat(?:ed|ing|io)|score|ver(?:sion|\.)?))[은는]?[ :(\t]{0,3})\d\d?[./]\d\d?(?![\d.]| ?(?:까지|~|\([월화수목금토일]))/,
+  /(?<=(?:(?<!\d ?)단계|현황|진행[률도]|평점|별점|점수|만족도|비율|버전|[★☆]|\b(?:step|page|progress|rat(?:ed|ing|io)|score|ver(?:sion|\.)?))[은는]?[ :(\t]{0,3})\d\d?[./]\d\d?(?![\d.]| ?(?:까지|마감|~|\([월화수목금토일]))/,
   /(?<![\d./])\d\d?[./]\d\d?(?= ?(?:단계|페이지|만점|out of))/,
 );
 
 /** In the date's own clause, these cancel any label: "게시물은 12/31까지 유지". */
 export const DATE_EXCLUSION_PATTERN = joinPatterns(
-  /유지|보관|삭제|휴[무관진업점]|연휴|공휴일(?! ?(?:관계|상관|포함))|연장 시|쉽니다|쉬는|쉬어|쉬$|만석|꽉 ?[찼차]|예약[이은]? ?마감|대관|제외|(?:방문|체험|예약|이용)[은는이가]? ?(?:불가|어렵|어려|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
+  /유지|보관|삭제|(?:전체 )?공개로 (?:두|부탁)|휴[무관진업점]|연휴|공휴일(?! ?(?:관계|상관|포함))|연장 시|쉽니다|쉬는|쉬어|쉬$|만석|꽉 ?[찼차]|예약[이은]? ?마감|대관|제외|(?:방문|체험|예약|이용)[은는이가]? ?(?:불가|어렵|어려|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
+  /(?:노출|공개|올리)(?:하)?시?면 안 ?[되돼됩]/,
   /우천 ?시|비 ?오면|(?:변경|연기|취소|거절)될 수/,
   /\b(?:keep|remain|stay (?:up|live|public)|avoid|exclusiv\w+|closed|unavailable|fully booked|blackout|rain date|if it rains)\b/,
 );
 
 export const LIMIT_BEFORE_PATTERN =
-  /(?:(?<![가-힣~])~|~(?! )|늦어도|\b(?:(?<!(?:come|stop|drop|swing|pop) )by|before|until|till|through|up to|no later than)\b:?(?: the)?) ?$/i;
+  /(?:(?<![가-힣~])~|~(?! )|늦어도|\b(?:(?<!(?:come|stop|drop|swing|pop) )by|before|until|till|through|up to(?: and including)?|no later than)\b:?(?: the)?) ?$/i;
 
 export const LIMIT_AFTER_PATTERN =
-  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?)?(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|이전|[을를]? ?넘기|[이가] 지나면|at the latest)/;
+  /^[) ]{0,2}(?:(?:자정|정오|밤|오전|오후|저녁|이?전) ?){0,2}(?:까지|까진|限|안에|안으로|내로|내에|이내|전에|이전|[을를]? ?넘기|[이가] 지나면|at the latest)/;
 
 /** Text before a value that is no longer valid. */
 export const SUPERSEDED_BEFORE_PATTERN =
-  /(?:기존|원래|당초|변경 ?전)[^,→]{0,8}$|\b(?:instead of|rather than|originally|was|not) $/i;
+  /(?:기존|원래|당초|변경 ?전|요청한)(?!대로|처럼|[과와] (?:같|동일))[^,→]{0,8}$|\b(?:instead of|rather than|originally|was|not) $/i;
 
 /** Text after a value that is no longer valid. */
 export const SUPERSEDED_AFTER_PATTERN =
@@ -115,9 +118,21 @@ export const SUPERSEDED_AFTER_PATTERN =
 export const REPLACEMENT_GAP_PATTERN = /^\)?(?:까지)? ?(?:→|에서|to) ?~?$/;
 
 export const REVISION_PATTERN = joinPatterns(
-  /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|정정|수정(?=[합했됐되됨]|해 ?드|사항)|오타|그럼|^(?:아|앗|헉|oops),? /,
+  /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|고쳐|정정|수정(?=[합했됐되됨]|해 ?드|사항)|오타|그럼|^(?:아|앗|헉|oops),? /,
   /로 ?(?:할[게께]|하[겠죠]|하$|다시|새로|해 ?[주드둘]|맞[춰추]|확정|부탁)/,
-  /\b(?:mov(?:e|ed|ing)|push\w*|chang\w+|resched\w+|extend\w*|postpon\w+|instead|meant|correction|make (?:it|that)|works|could we do|raised?|bump\w*|is now)\b/,
+  /\b(?:mov(?:e|ed|ing)|push\w*|chang\w+|resched\w+|extend\w*|postpon\w+|instead|meant|correction|make (?:it|that)|works|could we (?:do|say)|raised?|bump\w*|is now)\b/,
+);
+
+/** Every value in a line with one of these replaces an earlier one. */
+export const CORRECTION_LINE_PATTERN =
+  /오타|정정합|잘못 (?:적|썼|보냈|안내)|\d[이가] 빠졌|\b(?:typo|correction)\b/i;
+
+/** A question that asks for another deadline. */
+export const EXTENSION_REQUEST_PATTERN = /(?:[까나]요|\?)[?ㅠㅜ~]*$/;
+
+export const EXTENSION_REFUSAL_PATTERN = joinPatterns(
+  /(?:연장|변경|조정)[은이]? ?(?:안 ?[되된돼됩]|어렵|어려|불가|힘[들듭])/,
+  /\b(?:can't|cannot|unable to) (?:extend|move)\b/,
 );
 
 export const NON_VISIT_TIME_PATTERN =
@@ -145,7 +160,7 @@ export const ASIDE_AFTER_PATTERN =
 
 /** Text after a date that is proposed or accepted in a conversation. */
 export const AGREEMENT_AFTER_PATTERN =
-  /^(?:까지)?[은는도]? ?(?:어[때떠떨]|괜찮|좋[아습]|될까|(?:is )?(?:ok|fine|good|works|then)\b)/i;
+  /^(?:까지)?[은는도이가]? ?(?:어[때떠떨]|괜찮|맞[아습]|좋[아습]|될까|(?:is )?(?:ok|fine|good|works|then)\b|, same time)/i;
 
 export const STAY_PATTERN = /\d박|\b(?:\d|one|two|three)[ -]nights?\b/i;
 
@@ -172,3 +187,7 @@ export const GENERIC_SUBMISSION_PATTERN = /작성|등록|제출|submi\w+/gi;
 /** Text that the post must mention: "할인된다고 써주세요", "5/31까지 열리는 행사". */
 export const REPORTED_SPEECH_PATTERN =
   /^까지 [가-힣]{1,4}는 |[다라][고는] |것도|점[을도]|소식|언급|\bmention/i;
+
+/** Text before a date inside copy for the post: "본문에 '5/31 신고 마감'". */
+export const QUOTED_COPY_BEFORE_PATTERN =
+  /(?:본문|제목|캡션)[^'"]* ['"][^'"]*$/;

@@ -50,7 +50,7 @@ const WORK_SIGNALS: SignalTable = {
 export const REJECTION_SIGNALS: SignalTable = {
   notSelected: createSignal(
     DECISIVE,
-    /(?:선정|당첨|선발)(?:되지|되시지|하지|해 ?드리지) (?:않|못)|(?:모시지|함께하지|뽑히지) 못|(?<![이가] )떨어[졌짐]|(?:대상|명단)에서 제외되[셨었]|명단에는? (?:없|포함되지)/,
+    /(?:선정|당첨|선발)(?:되지|되시지|하지|해 ?드리지) (?:않|못)|(?:모시지|함께하지|뽑히지) 못|(?<![이가] |(?:컨펌|승인|허락).{0,8})떨어[졌짐]|(?:대상|명단)에서 제외되[셨었]|명단에는? (?:없|포함되지)/,
     /다른 \S{1,8} (?:기회가 )?(?:돌아갔|함께하게|진행하게|선정[되됐])|다음 기회에/,
     /(?:미선정|미당첨|탈락|낙첨|불합격)(?:되|하셨|했|이[에지라]|입니| 안내| 처리)|(?:결과|상태|여부)[ :|\t]+(?:미선정|미당첨|탈락)|\[(?:미선정|탈락)\]/,
     /(?:\bnot|n't) (?:been )?(?:selected|chosen|picked|successful|among|on the list|make the (?:cut|list))\b|\b(?:unsuccessful|(?:went|gone|go|work) (?:with|to) other)\b/,
@@ -135,4 +135,11 @@ export const NO_WORK_PATTERN = joinPatterns(
   REJECTION_SIGNALS.regret.pattern,
   /모집 ?(?:중|합니다|해요)|신청(?:할|해 ?보|하는지)|선정되시면|(?:신청|지급|정산|입금|출금|등록|검수|승인)[이가]? ?완료/,
   /\b(?:has been|was) paid\b/,
+);
+
+/** Topics that share words with campaigns: coursework, a site's announcements and talk about blogging. */
+export const OTHER_TOPIC_PATTERN = joinPatterns(
+  /논문|과제|팀플|코드 ?리뷰|\b(?:self|code|peer|performance)[ -]review/,
+  /약관|서버 ?점검|출금|원천징수 ?영수증|소득세 ?신고|자주 묻는/,
+  /방문자(?! ?(?:리뷰|후기))|애드포스트|다들 |\bomg\b/,
 );

@@ -1,0 +1,134 @@
+import {
+  assignDateRoles,
+  isLabelledPostingDate,
+} from '../fields/assignDateRoles';
+import {findNames} from '../fields/findNames';
+import {readTitle} from '../fields/readTitle';
+import type {ParsedSentence} from '../mentions/findMentions';
+import {CARD_TAG_LINE_PATTERN} from '../vocabulary/layout';
+import {
+  ENTRY_PREFIX_PATTERN,
+  ORDINAL_PATTERN,
+  SHARED_SENTENCE_PATTERN,
+} from '../vocabulary/lists';
+import {
+  announcesCount,
+  hasCampaignType,
+  hasName,
+  hasSchedule,
+  isProse,
+  mentionsName,
+} from './sentencePredicates';
+
+/** One way to divide a text into campaigns. */
+export interface Partition {
+  /** The introduction, and the sentences that apply to every section. */
+  shared: ParsedSentence[];
+  sections: ParsedSentence[][];
+  /** False when no list marker starts the sections, so a single notice can match too. */
+  isMarked: boolean;
+}
+
+type StartTest = (sentence: ParsedSentence) => boolean;
+
+const MAX_CARD_LINE_COUNT = 6;
+
+function startsWithName({prose}: ParsedSentence): boolean {
+  return findNames(prose)[0]?.start === 0;
+}
+
+/** From the most explicit marker to the least. */
+const MARKED_START_TESTS: StartTest[] = [
+  ({opens}) => opens === 'tableRow',
+  ({opens}) => opens === 'numberedItem',
+  ({text}) => ORDINAL_PATTERN.test(text),
+  ({text}) => ENTRY_PREFIX_PATTERN.test(text),
+  sentence =>
+    sentence.opens !== null && /^[[<]/.test(sentence.text) && hasName(sentence),
+  sentence => sentence.opens === 'bulletItem' && hasName(sentence),
+];
+
+const UNMARKED_START_TESTS: StartTest[] = [
+  sentence => hasCampaignType(sentence) && hasName(sentence),
+  sentence => sentence.opens === 'line' && startsWithName(sentence),
+  startsWithName,
+];
+
+/** A card starts at its title, or at the line of tags above that: "배송 · 블로그". */
+function findCardStart(sentences: ParsedSentence[]): ParsedSentence | null {
+  const lines = sentences
+    .slice(sentences.findLastIndex(isProse) + 1)
+    .slice(-MAX_CARD_LINE_COUNT)
+    .filter(line => !line.isSubject && !hasSchedule(line));
+  const title = readTitle(lines);
+  const titleIndex = lines.findIndex(
+    line => title && mentionsName(line, title.name),
+  );
+  if (titleIndex === -1) {
+    return null;
+  }
+  const hasTags = CARD_TAG_LINE_PATTERN.test(lines[titleIndex - 1]?.text ?? '');
+  return lines[hasTags ? titleIndex - 1 : titleIndex];
+}
+
+/** A site lists campaigns as cards of several lines, so one title lies between two posting dates. */
+function createCardStartTest(sentences: ParsedSentence[]): StartTest {
+  const postingIndexes = assignDateRoles(sentences)
+    .filter(isLabelledPostingDate)
+    .map(date => date.sentenceIndex);
+  const starts = new Set(
+    postingIndexes.map((end, index) =>
+      findCardStart(sentences.slice(postingIndexes[index - 1] ?? 0, end)),
+    ),
+  );
+  return sentence => starts.has(sentence);
+}
+
+/** A row has a name and a date. A full sentence counts only when several campaigns are announced. */
+function createRowStartTest(sentences: ParsedSentence[]): StartTest {
+  const acceptsProse = announcesCount(sentences);
+  return sentence =>
+    hasSchedule(sentence) &&
+    hasName(sentence) &&
+    (acceptsProse || !isProse(sentence));
+}
+
+function partitionSentences(
+  sentences: ParsedSentence[],
+  isStart: StartTest,
+): Partition {
+  const isMarked = MARKED_START_TESTS.includes(isStart);
+  const shared: ParsedSentence[] = [];
+  const sections: ParsedSentence[][] = [];
+  let currentSection = shared;
+  for (const sentence of sentences) {
+    // A sentence about all entries ends an unmarked list.
+    const isBelowList =
+      !isMarked && currentSection === shared && sections.length >= 2;
+    if (sentence.isSubject || SHARED_SENTENCE_PATTERN.test(sentence.text)) {
+      currentSection = shared;
+    } else if (!isBelowList && isStart(sentence)) {
+      currentSection = [];
+      sections.push(currentSection);
+    }
+    currentSection.push(sentence);
+  }
+  // Without markers, the sections above the first date are the introduction.
+  const firstDatedIndex = sections.findIndex(section =>
+    section.some(hasSchedule),
+  );
+  const introduction = isMarked ? [] : sections.splice(0, firstDatedIndex);
+  return {shared: [...introduction.flat(), ...shared], sections, isMarked};
+}
+
+/** Returns every partition that has at least two sections, the most explicit first. */
+export function listPartitions(sentences: ParsedSentence[]): Partition[] {
+  return [
+    ...MARKED_START_TESTS,
+    createCardStartTest(sentences),
+    ...UNMARKED_START_TESTS,
+    createRowStartTest(sentences),
+  ]
+    .map(isStart => partitionSentences(sentences, isStart))
+    .filter(({sections}) => sections.length >= 2);
+}
