@@ -211,3 +211,11 @@ test('counts from a chat timestamp with a two-digit year', async () => {
 
   expect(draft.reviewDeadline).toBe('2027-05-04');
 });
+
+test('keeps the deadline when a mission mentions a later date', async () => {
+  const draft = await readOnlyDraft(
+    '들녘화로 체험단\n리뷰 마감 5/19\n6월 6일 예약을 받는다는 내용 한 줄',
+  );
+
+  expect(draft).toMatchObject({visitAt: null, reviewDeadline: '2027-05-19'});
+});

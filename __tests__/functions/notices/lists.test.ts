@@ -93,3 +93,14 @@ test('reads a table of platforms as one campaign', async () => {
     },
   ]);
 });
+
+test('applies a correction to the entry that it names', async () => {
+  const drafts = await readDrafts(
+    '모래알 제품협찬, 인스타 5/10까지\n들꽃 제품협찬, 블로그 5/13까지\n모래알만 5/17까지로 바꿨습니다',
+  );
+
+  expect(drafts).toMatchObject([
+    {title: '모래알', reviewDeadline: '2027-05-17'},
+    {title: '들꽃', reviewDeadline: '2027-05-13'},
+  ]);
+});

@@ -9,7 +9,7 @@ import {
   NEUTRAL_DATE_LABEL_PATTERN,
   NON_VISIT_TIME_PATTERN,
 } from '../vocabulary/dates';
-import {filterDates, toStatedDate} from './assignDateRoles';
+import {filterDates, selectDate, toStatedDate} from './assignDateRoles';
 import type {AssignedDate} from './assignDateRoles';
 import {isCasualDay} from './getLabelledRole';
 
@@ -53,6 +53,29 @@ function isBookingNote({
   );
 }
 
+/** Compares month and day only: a date up to five months later counts as later. */
+function isLaterDay(date: DateParts, other: DateParts): boolean {
+  if (!date.month || !date.day || !other.month || !other.day) {
+    return false;
+  }
+  const monthCount = (date.month - other.month + 12) % 12;
+  return monthCount === 0 ? date.day > other.day : monthCount <= 5;
+}
+
+/** A visit after the deadline would clear the deadline, so it needs clear evidence. */
+function isDoubtfulLateVisit(
+  {isRevision, label, value}: AssignedDate,
+  deadline: AssignedDate | null,
+): boolean {
+  const isClear = isRevision || label?.value === 'visit';
+  return (
+    !isClear &&
+    deadline !== null &&
+    deadline.isLabelled &&
+    isLaterDay(value.parts, deadline.value.parts)
+  );
+}
+
 /** Of equally likely dates the last wins, because a conversation ends on the agreed one. */
 export function selectVisit(
   dates: AssignedDate[],
@@ -62,10 +85,12 @@ export function selectVisit(
     ({role, value}) =>
       role === 'window' || (role === 'deadline' && value.rangeStart),
   );
+  const deadline = selectDate(dates, 'deadline');
   const candidates = filterDates(dates, 'visit').filter(
     date =>
       (acceptsBareDate || scoreVisit(date) > 0) &&
       !ASIDE_AFTER_PATTERN.test(date.after) &&
+      !isDoubtfulLateVisit(date, deadline) &&
       (!hasPeriod || isBookingNote(date)),
   );
   const lastChatProposal = candidates.findLast(

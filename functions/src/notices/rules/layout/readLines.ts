@@ -6,6 +6,7 @@ import {
   BOILERPLATE_LINE_PATTERN,
   CHAT_DAY_HEADER_PATTERN,
   CHAT_PREFIX_PATTERNS,
+  FIRST_QUOTE_PATTERN,
   MAIL_HEADER_PATTERN,
   QUOTE_HEADER_PATTERN,
   RELATED_CAMPAIGNS_PATTERN,
@@ -68,6 +69,15 @@ function isTimestampLine(texts: string[], index: number): boolean {
   );
 }
 
+/** The new value can follow on the next line: "앗 오타요", "7/12까지입니다". */
+function isCorrectionLine(texts: string[], index: number): boolean {
+  const previous = texts[index - 1] ?? '';
+  return (
+    CORRECTION_LINE_PATTERN.test(texts[index]) ||
+    (CORRECTION_LINE_PATTERN.test(previous) && !/\d/.test(previous))
+  );
+}
+
 function readMessageLines(texts: string[], isReply: boolean): Line[] {
   let writtenOn: LocalDate | null = null;
   return texts.flatMap((text, index) => {
@@ -88,7 +98,7 @@ function readMessageLines(texts: string[], isReply: boolean): Line[] {
           writtenOn,
           speaker,
           isSubject: SUBJECT_PREFIX_PATTERN.test(text),
-          isRevision: isReply || CORRECTION_LINE_PATTERN.test(body),
+          isRevision: isReply || isCorrectionLine(texts, index),
         };
   });
 }
@@ -100,7 +110,7 @@ function splitThread(texts: string[]): string[][] {
     const unquotedText = text.replace(/^(?:> ?)+/, '');
     const startsFirstQuote =
       messages.length === 1 &&
-      (text !== unquotedText ||
+      (FIRST_QUOTE_PATTERN.test(text) ||
         (SENDER_HEADER_PATTERN.test(text) &&
           messages[0].length > MAX_HEADER_INDEX));
     if (startsFirstQuote || QUOTE_HEADER_PATTERN.test(unquotedText)) {

@@ -8,6 +8,7 @@ import type {ListEntry} from './readEntries';
 import {
   announcesCount,
   hasCampaignType,
+  hasSchedule,
   mentionsName,
 } from './sentencePredicates';
 
@@ -119,8 +120,10 @@ function hasProofBeyondVisits({entries, shared}: CampaignList): boolean {
   );
 }
 
-function hasRevision({section}: ListEntry): boolean {
-  return section.some(({dates}) => dates.some(date => date.isRevision));
+/** Such an entry corrects the one before it. */
+function startsWithRevision({section}: ListEntry): boolean {
+  const dates = section.find(hasSchedule)?.dates ?? [];
+  return dates.some(date => date.isRevision);
 }
 
 function isUnmarkedList(list: CampaignList): boolean {
@@ -128,9 +131,8 @@ function isUnmarkedList(list: CampaignList): boolean {
   return (
     isCompact(list) &&
     areDescribedAlike(entries) &&
-    hasProofBeyondVisits(list) &&
     entries.every(startsWithTitle) &&
-    !entries.some(hasRevision)
+    !entries.some(startsWithRevision)
   );
 }
 
@@ -142,6 +144,7 @@ export function isCampaignList(
   const {entries, isMarked, shared} = list;
   return (
     areSeparateCampaigns(entries) &&
+    hasProofBeyondVisits(list) &&
     (isMarked || isUnmarkedList(list)) &&
     !introducesOneCampaign(sentences, entries) &&
     !isRejection(shared)

@@ -1,3 +1,4 @@
+import {MAX_DRAFT_COUNT} from '../../../../../lib/Domain/limits';
 import {
   assignDateRoles,
   isLabelledPostingDate,
@@ -93,6 +94,21 @@ function createRowStartTest(sentences: ParsedSentence[]): StartTest {
     (acceptsProse || !isProse(sentence));
 }
 
+/** Finds the earlier section that "단백한끼만 2/1까지로 바꿨습니다" corrects. */
+function findCorrectedSection(
+  sentence: ParsedSentence,
+  sections: ParsedSentence[][],
+): ParsedSentence[] | undefined {
+  const hasMarker = sentence.opens !== null && sentence.opens !== 'line';
+  if (hasMarker || !sentence.dates.some(date => date.isRevision)) {
+    return undefined;
+  }
+  return sections.slice(0, MAX_DRAFT_COUNT).find(([opening]) => {
+    const [name] = findNames(opening.prose);
+    return name && mentionsName(sentence, name.value);
+  });
+}
+
 function partitionSentences(
   sentences: ParsedSentence[],
   isStart: StartTest,
@@ -105,7 +121,13 @@ function partitionSentences(
     // A sentence about all entries ends an unmarked list.
     const isBelowList =
       !isMarked && currentSection === shared && sections.length >= 2;
-    if (sentence.isSubject || SHARED_SENTENCE_PATTERN.test(sentence.text)) {
+    const correctedSection = findCorrectedSection(sentence, sections);
+    if (correctedSection) {
+      currentSection = correctedSection;
+    } else if (
+      sentence.isSubject ||
+      SHARED_SENTENCE_PATTERN.test(sentence.text)
+    ) {
       currentSection = shared;
     } else if (!isBelowList && isStart(sentence)) {
       currentSection = [];

@@ -19,8 +19,8 @@ export const DATE_LABELS = {
   unrelated: includeDeadlineWord(
     /신청|모집|접수|응모|회신|답장|답변|알려 ?주|(?:참석|진행|가능|참여) ?여부|취소|문의|고객센터|피드백|캡처|인사이트|계약서|서류/,
     /발송|출고|배송(?! ?(?:형|체험|완료|받|캠페인|[)\]]))|택배|퀵|전화 ?드|송장|주소|보내 ?드|보냈|파손|교환|반납|회수|설치|골라|사이즈|샘플/,
-    /할인|세일|특가|프로모션|이벤트|쿠폰|판매|예매|구매(?! ?(?:평|후기|리뷰))|주문|결제|(?:행사|축제|전시|활용|운영) ?기간|영업/,
-    /출시(?!(?: 당)?일인)|런칭|론칭|오픈|개장|개최|개막|개강|열[리립려](?!는 $)|진행되는|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실|라이브|방송/,
+    /할인|세일|특가|프로모션|이벤트|쿠폰|판매|예매|구매(?! ?(?:평|후기|리뷰))|주문|결제|잔금|(?:행사|축제|전시|활용|운영) ?기간|영업/,
+    /출시(?!(?: 당)?일인)|런칭|론칭|오픈|개장|개최|개막|개강|열[리립려](?!는 $)|진행되는|이어지는|문을 연|예식|본식|결혼식|상견례|입주|생[신일]|체크 ?아웃|퇴실|라이브|방송/,
     /(?:소비|유통|신고|납부) ?기한|출금|탈퇴|시험|출장/,
     /^작성[일자] (?![:~])|올리신|올려 ?주신|쓰신|작성하신|연락(?! ?드[려립])|까지 연락/,
     /\b(?:appl(?:y|ications?)|rsvp|reply|respond|confirm by|let (?:us|me) know|tell us|sign(?:ed)?|invoices?|insights?|feedback|cancel\w*)\b/,
@@ -57,8 +57,8 @@ export const DATE_LABELS = {
     /\b(?:visit\w*|invit\w+|host\w*|join us|have you|see you|com(?:e|ing)(?! your way)|went|going|check-?in|arrival|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
   ),
   deadline: joinPatterns(
-    /마감|기한|데드라인|(?:등록|제출|작성) ?마지막 ?날|(?<=까지로? )연장|언제까지 (?:쓰|써|올[리려])\S*/,
-    /\b(?:due|deadline|cut-?off)\b|^(?:and )?no later than/,
+    /마감|기한|데드라인|닫[힙혀]|(?:등록|제출|작성) ?마지막 ?날|(?<=까지로? )연장|언제까지 (?:쓰|써|올[리려])\S*/,
+    /\b(?:due|deadline|cut-?off|(?:review|submissions?) closes?)\b|^(?:and )?no later than/,
   ),
   publish: joinPatterns(
     /발행|게재(?!료)|게시(?![물글])|업로드|업뎃|송출|공개|올[려리릴]|(?:포스팅|등록) ?(?:지정)?(?:일|날짜)|지정일/,
@@ -156,7 +156,7 @@ export const ON_DAY_AFTER_PATTERN =
 
 /** Text after a date that is a reason or another appointment: "20일은 상견례니까". */
 export const ASIDE_AFTER_PATTERN =
-  /^(?:이?(?:시니|니까|라서?|시라)|(?:[은는엔]|에는|부터) (?!.*(?:[되돼됩될]|가능|어[때떠]|괜찮|밖에|예약|방문|체험)))/;
+  /^(?:이?(?:시니|니까|라서?|시라)|(?:[은는엔]|에는|부터) (?!\d+시간|.*(?:[되돼됩될]|가능|어[때떠]|괜찮|밖에|예약|방문|체험)))/;
 
 /** Text after a date that is proposed or accepted in a conversation. */
 export const AGREEMENT_AFTER_PATTERN =

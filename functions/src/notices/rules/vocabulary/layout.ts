@@ -27,6 +27,9 @@ export const SENT_DATE_HEADER_PATTERN =
 export const MAIL_HEADER_PATTERN =
   /^(?:from|to|cc|subject|제목|보낸 ?사람|받는 ?사람|참조) ?:/i;
 
+/** A quoted mail starts with one marker. Readers write ">>" before their own notes. */
+export const FIRST_QUOTE_PATTERN = /^>(?!>)/;
+
 export const QUOTE_HEADER_PATTERN = joinPatterns(
   /^-+ ?(?:original message|forwarded message|원본 (?:메시지|메일)|전달된 (?:메시지|메일))/,
   /^on .{5,120} wrote:$/,

@@ -57,7 +57,7 @@ export const REJECTION_SIGNALS: SignalTable = {
   ),
   cancelled: createSignal(
     DECISIVE,
-    /(?:체험단|기자단|캠페인|협찬|협업|선정|진행)(?: ?건)?[이가은는을를]? ?(?:\S{1,6}(?<![은는이가]) ){0,2}(?:취소|중단|무산|철회|보류)(?:되었|됐|됨|하게|하기로)|없던 일|진행(?:하지 않기로|이 어렵(?:습|게))/,
+    /(?:체험단|기자단|캠페인|협찬|협업|선정|진행)(?: ?건)?[이가은는을를]? ?(?:\S{1,6}(?<![은는이가]) ){0,2}(?:취소|중단|무산|철회|보류)(?:되었|됐|됨|하게|하기로)|없던 일|진행(?:하지 않기로|이 어렵[습게겠])/,
     /\b(?:(?:campaign|collab\w*|sponsorship|partnership)\b[^.\n]{0,40} (?:cancell?ed|on hold)|called off|(?:won't|not) be (?:moving|going) (?:forward|ahead))/,
   ),
   pending: createSignal(
