@@ -22,6 +22,7 @@ test.each(
   Object.entries({
     'a refused extension':
       '[나] [오후 1:01] 5/29까지는 안 될까요?\n[들녘화로] [오후 1:02] 연장은 어렵습니다',
+    'a period for fixing typos in the post': '오타는 5/29까지 고치시면 됩니다',
     'a period for exchanging the product':
       '[들녘화로] [오후 1:01] 불량은 수령 후 14일 이내 새 제품으로 바꿔드립니다',
   }),

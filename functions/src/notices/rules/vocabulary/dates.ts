@@ -118,14 +118,14 @@ export const SUPERSEDED_AFTER_PATTERN =
 export const REPLACEMENT_GAP_PATTERN = /^\)?(?:까지)? ?(?:→|에서|to) ?~?$/;
 
 export const REVISION_PATTERN = joinPatterns(
-  /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|고쳐|정정|수정(?=[합했됐되됨]|해 ?드|사항)|오타|그럼|^(?:아|앗|헉|oops),? /,
+  /변경(?! ?(?:불가|문의|시|은))|바[꿔꿀꾸뀌뀜뀐꿨]|옮[겨기김겼길]|미[뤄루룰뤘룸]|늦[춰추췄]|당[겨기겼]|늘[려렸]|연장(?! ?(?:불가|은|이 필요|신청))|연기|조정|고쳐|정정|수정(?=[합했됐되됨]|해 ?드|사항)|그럼|^(?:아|앗|헉|oops),? /,
   /로 ?(?:할[게께]|하[겠죠]|하$|다시|새로|해 ?[주드둘]|맞[춰추]|확정|부탁)/,
   /\b(?:mov(?:e|ed|ing)|push\w*|chang\w+|resched\w+|extend\w*|postpon\w+|instead|meant|correction|make (?:it|that)|works|could we (?:do|say)|raised?|bump\w*|is now)\b/,
 );
 
 /** Every value in a line with one of these replaces an earlier one. */
 export const CORRECTION_LINE_PATTERN =
-  /오타|정정합|잘못 (?:적|썼|보냈|안내)|\d[이가] 빠졌|\b(?:typo|correction)\b/i;
+  /오타(?![는나를]|가? ?(?:[없있]|수정|확인))|정정합|잘못 (?:적|썼|보냈|안내)|\d[이가] 빠졌|\b(?:typo|correction)\b/i;
 
 /** A question that asks for another deadline. */
 export const EXTENSION_REQUEST_PATTERN = /(?:[까나]요|\?)[?ㅠㅜ~]*$/;

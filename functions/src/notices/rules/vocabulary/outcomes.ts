@@ -139,7 +139,7 @@ export const NO_WORK_PATTERN = joinPatterns(
 
 /** Topics that share words with campaigns: coursework, a site's announcements and talk about blogging. */
 export const OTHER_TOPIC_PATTERN = joinPatterns(
-  /논문|과제|팀플|코드 ?리뷰|\b(?:self|code|peer|performance)[ -]review/,
+  /논문|(?<![가-힣])과제|팀플|코드 ?리뷰|\b(?:self|code|peer|performance)[ -]review/,
   /약관|서버 ?점검|출금|원천징수 ?영수증|소득세 ?신고|자주 묻는/,
   /방문자(?! ?(?:리뷰|후기))|애드포스트|다들 |\bomg\b/,
 );
