@@ -219,3 +219,11 @@ test('keeps the deadline when a mission mentions a later date', async () => {
 
   expect(draft).toMatchObject({visitAt: null, reviewDeadline: '2027-05-19'});
 });
+
+test('takes no deadline from a clause about something else', async () => {
+  const draft = await readOnlyDraft(
+    '숲내음 캠핑장 체험단에 선정되셨습니다. 5월 말까지 주말 객실이 만실이에요.',
+  );
+
+  expect(draft.reviewDeadline).toBeNull();
+});

@@ -1,6 +1,13 @@
 import {isCalendarDay} from '../mentions/findDays';
-import {REVIEW_PERIOD_PATTERN} from '../vocabulary/campaigns';
-import {POST_PATTERN} from '../vocabulary/dates';
+import {
+  CAMPAIGN_TYPE_PATTERN,
+  REVIEW_PERIOD_PATTERN,
+} from '../vocabulary/campaigns';
+import {
+  POST_PATTERN,
+  POST_TOPIC_PATTERN,
+  REQUEST_PREDICATE_PATTERN,
+} from '../vocabulary/dates';
 import type {AssignedDate} from './assignDateRoles';
 import {findNames} from './findNames';
 import {getClause, isLimit, isStatedAsDeadline} from './getLabelledRole';
@@ -28,10 +35,28 @@ export const CONFIDENCE = {
 
 const MAX_MONTH_DISTANCE = 1;
 
+function getTextUpToLabel({sentence, end, label}: AssignedDate): string {
+  return sentence.text.slice(end, label?.start ?? end);
+}
+
+/** True for "11월 말까지 주말이 다 찼어요": no label, and a clause about something else. */
+export function hasOtherPredicate(date: AssignedDate): boolean {
+  const predicate = date.clauseAfter.replace(/^\S*/, '');
+  return (
+    !date.isLabelled &&
+    !date.isRevision &&
+    !date.hasNextInClause &&
+    !POST_TOPIC_PATTERN.test(date.before) &&
+    findNames(predicate).length > 0 &&
+    !REQUEST_PREDICATE_PATTERN.test(predicate) &&
+    !CAMPAIGN_TYPE_PATTERN.test(predicate)
+  );
+}
+
 function hasOtherSubject(date: AssignedDate): boolean {
   return (
     !POST_PATTERN.test(getClause(date)) &&
-    findNames(date.clauseBefore).length > 0
+    findNames(date.clauseBefore + getTextUpToLabel(date)).length > 0
   );
 }
 

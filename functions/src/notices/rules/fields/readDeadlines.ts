@@ -14,6 +14,7 @@ import {
   CONFIDENCE,
   dropImplausibleDeadlines,
   getDateConfidence,
+  hasOtherPredicate,
 } from './deadlineConfidence';
 import {readOffsetDeadline} from './readOffsets';
 import {findPlatformNames, readPlatformNames} from './readPlatforms';
@@ -90,7 +91,10 @@ function listCandidates(
   isPostRequested: boolean,
 ): Candidate[] {
   const deadlines = dropImplausibleDeadlines(
-    dropRefusedExtensions(filterDates(dates, 'deadline'), sentences),
+    dropRefusedExtensions(
+      filterDates(dates, 'deadline').filter(date => !hasOtherPredicate(date)),
+      sentences,
+    ),
     dates,
   );
   const dateCandidates = deadlines.map((date, index) => ({
@@ -143,6 +147,7 @@ function findOwnPlatformNames({
     hasNextInClause ? '' : clauseAfter,
     before,
     sentence.rowHeading,
+    clauseBefore === '' ? sentence.heading : '',
   ];
   return contexts.map(findPlatformNames).find(names => names.length > 0) ?? [];
 }

@@ -19,7 +19,7 @@ const MAX_HEADING_LENGTH = 20;
 const MIN_COLUMN_COUNT = 3;
 
 function isHeading(text: string): boolean {
-  return text.length <= MAX_HEADING_LENGTH && !/\d|: ?\S/.test(text);
+  return text.length <= MAX_HEADING_LENGTH && !/\d(?!차)|: ?\S/.test(text);
 }
 
 function splitCells(text: string): string[] {
@@ -39,7 +39,11 @@ function isTableHeader(cells: string[]): boolean {
   );
 }
 
-function getLineOpening(text: string): Sentence['opens'] {
+function getLineOpening(text: string, previousText: string): Sentence['opens'] {
+  // Below "Q.", "A." marks an answer and not the first item of a list.
+  if (previousText.startsWith('Q.')) {
+    return 'line';
+  }
   if (NUMBER_MARKER_PATTERN.test(text.replace(BULLET_MARKER_PATTERN, ''))) {
     return 'numberedItem';
   }
@@ -67,7 +71,7 @@ function splitLine(line: Line, previousText: string): Sentence[] {
     .map((text, index, texts) => ({
       ...line,
       text,
-      opens: index === 0 ? getLineOpening(line.text) : null,
+      opens: index === 0 ? getLineOpening(line.text, previousText) : null,
       heading:
         index === 0 ? toHeading(previousText) : toQuestion(texts[index - 1]),
       rowHeading: '',

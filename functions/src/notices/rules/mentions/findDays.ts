@@ -88,7 +88,7 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     ([, month, day]) => buildCalendarParts(undefined, month, day),
   ],
   [
-    /(?<!\d)(\d\d?)월 ?(?:말일?(?!고)|마지막 ?날|(?=안에|안으로|내로|중으로))/,
+    /(?<!\d)(\d\d?)월 ?(?:말일?(?!고|부터)|마지막 ?날|(?=안에|안으로|내로|중으로))/,
     ([, month]) => ({month: Number(month), isMonthEnd: true}),
   ],
   [

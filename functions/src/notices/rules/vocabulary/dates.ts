@@ -13,7 +13,7 @@ function includeDeadlineWord(...patterns: RegExp[]): RegExp {
 
 export const DATE_LABELS = {
   announcement: joinPatterns(
-    /발표|선정(?=[일자:\t]| [:후])|(?<=^ ?|리뷰어 )선정(?= )|당첨(?=일|자| ?후)/,
+    /발표|시상|선정(?=[일자:\t]| [:후])|(?<=^ ?|리뷰어 )선정(?= )|당첨(?=일|자| ?후)/,
     /\b(?:announce\w*|selection|(?:selected|drawn)(?= (?:on )?$)|results?|winners?|(?:best|favou?rite) (?:review|post)s?)\b/,
   ),
   unrelated: includeDeadlineWord(
@@ -125,7 +125,7 @@ export const REVISION_PATTERN = joinPatterns(
 
 /** Every value in a line with one of these replaces an earlier one. */
 export const CORRECTION_LINE_PATTERN =
-  /오타(?![는나를]|가? ?(?:[없있]|수정|확인))|정정합|잘못 (?:적|썼|보냈|안내)|\d[이가] 빠졌|\b(?:typo|correction)\b/i;
+  /오타(?![는나를]|가? ?(?:[없있]|수정|확인))|정정합|[이가] 맞습니다|잘못 (?:적|썼|보냈|안내)|\d[이가] 빠졌|\b(?:typo|correction)\b/i;
 
 /** A question that asks for another deadline. */
 export const EXTENSION_REQUEST_PATTERN = /(?:[까나]요|\?)[?ㅠㅜ~]*$/;
@@ -191,3 +191,7 @@ export const REPORTED_SPEECH_PATTERN =
 /** Text before a date inside copy for the post: "본문에 '5/31 신고 마감'". */
 export const QUOTED_COPY_BEFORE_PATTERN =
   /(?:본문|제목|캡션)[^'"]* ['"][^'"]*$/;
+
+/** Words that ask for work, or allow time for it. */
+export const REQUEST_PREDICATE_PATTERN =
+  /부탁|주세요|주시|주심|면 ?[돼되됩됨]|충분|괜찮|천천히/;
