@@ -1,6 +1,6 @@
 import type {StatedCampaign, StatedDeadline} from '../noticeExtractor';
 import {hasIntroducedName} from './fields/readTitle';
-import {joinProse} from './mentions/findMentions';
+import {hasSchedule, joinProse} from './mentions/findMentions';
 import type {ParsedSentence} from './mentions/findMentions';
 import {
   ARTICLE_PATTERN,
@@ -73,15 +73,11 @@ export function isRejection(sentences: ParsedSentence[]): boolean {
 }
 
 /** True for "블로그 5/19까지" and "마감: 5/19", and false for "과제 마감 5/19". */
-function schedulesPost({
-  dates,
-  offsets,
-  heading,
-  prose,
-}: ParsedSentence): boolean {
+function schedulesPost(sentence: ParsedSentence): boolean {
+  const {heading, prose} = sentence;
   const label = /^\P{L}*$/u.test(prose) ? heading : prose;
   return (
-    dates.length + offsets.length > 0 &&
+    hasSchedule(sentence) &&
     (POST_PATTERN.test(label) || DEADLINE_FIELD_PATTERN.test(label))
   );
 }

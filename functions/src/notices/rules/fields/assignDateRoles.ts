@@ -32,6 +32,11 @@ const TRAILING_LABELS: DateLabel[] = [
   'announcement',
 ];
 
+/** True when a time is part of the date or follows it in the sentence. */
+export function hasTime({value, after}: LabelledDate): boolean {
+  return Boolean(value.parts.time) || findTimes(after).length > 0;
+}
+
 function inferRole(date: LabelledDate, topic: DateRole | null): DateRole {
   const {parts, rangeStart} = date.value;
   if (rangeStart !== null) {
@@ -40,11 +45,7 @@ function inferRole(date: LabelledDate, topic: DateRole | null): DateRole {
   if (isLimit(date)) {
     return 'deadline';
   }
-  if (
-    (date.isRevision || date.isSuperseded) &&
-    !parts.time &&
-    findTimes(date.after).length === 0
-  ) {
+  if ((date.isRevision || date.isSuperseded) && !hasTime(date)) {
     return date.label?.value === 'content' && topic !== 'publish'
       ? 'deadline'
       : (topic ?? 'visit');

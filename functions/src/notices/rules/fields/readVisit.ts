@@ -2,14 +2,18 @@ import type {LocalTime} from '../../../../../lib/Domain/dates';
 import type {StatedDate} from '../../noticeExtractor';
 import type {DateParts} from '../mentions/findDays';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
-import {findTimes} from '../mentions/findTimes';
 import {
   ARRIVAL_REQUEST_AFTER_PATTERN,
   ASIDE_AFTER_PATTERN,
   NEUTRAL_DATE_LABEL_PATTERN,
   NON_VISIT_TIME_PATTERN,
 } from '../vocabulary/dates';
-import {filterDates, selectDate, toStatedDate} from './assignDateRoles';
+import {
+  filterDates,
+  hasTime,
+  selectDate,
+  toStatedDate,
+} from './assignDateRoles';
 import type {AssignedDate} from './assignDateRoles';
 import {isCasualDay} from './getLabelledRole';
 
@@ -17,19 +21,14 @@ const MAX_NOTE_SUFFIX_LENGTH = 18;
 const MAX_TIME_DISTANCE_SENTENCES = 3;
 
 /** Zero for a date that has neither a visit label nor a time. */
-function scoreVisit({
-  isRevision,
-  isLabelled,
-  before,
-  after,
-  value,
-}: AssignedDate): number {
-  const hasTime = Boolean(value.parts.time) || findTimes(after).length > 0;
-  if (isCasualDay(value.parts) && !hasTime && !isRevision) {
+function scoreVisit(date: AssignedDate): number {
+  const {isRevision, isLabelled, before, value} = date;
+  const isTimed = hasTime(date);
+  if (isCasualDay(value.parts) && !isTimed && !isRevision) {
     return 0;
   }
   const hasLabel = isLabelled || NEUTRAL_DATE_LABEL_PATTERN.test(before);
-  return isRevision ? 4 : Number(hasLabel) + 2 * Number(hasTime);
+  return isRevision ? 4 : Number(hasLabel) + 2 * Number(isTimed);
 }
 
 /**

@@ -1,6 +1,7 @@
 import {hasPostingDate, isRejection} from '../campaignEvidence';
 import {readPlatformNames} from '../fields/readPlatforms';
 import {hasIntroducedName} from '../fields/readTitle';
+import {hasSchedule} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {CARD_TAG_LINE_PATTERN} from '../vocabulary/layout';
 import type {Partition} from './listPartitions';
@@ -8,7 +9,6 @@ import type {ListEntry} from './readEntries';
 import {
   announcesCount,
   hasCampaignType,
-  hasSchedule,
   mentionsName,
 } from './sentencePredicates';
 

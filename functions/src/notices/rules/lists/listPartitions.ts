@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {MAX_DRAFT_COUNT} from '../../../../../lib/Domain/limits';
 import {
   assignDateRoles,
@@ -5,6 +6,7 @@ import {
 } from '../fields/assignDateRoles';
 import {findNames} from '../fields/findNames';
 import {readTitle} from '../fields/readTitle';
+import {hasSchedule} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {CARD_TAG_LINE_PATTERN} from '../vocabulary/layout';
 import {
@@ -16,7 +18,6 @@ import {
   announcesCount,
   hasCampaignType,
   hasName,
-  hasSchedule,
   isProse,
   mentionsName,
 } from './sentencePredicates';
@@ -143,9 +144,16 @@ function partitionSentences(
   return {shared: [...introduction.flat(), ...shared], sections, isMarked};
 }
 
-/** Returns every partition that has at least two sections, the most explicit first. */
+function isSamePartition(left: Partition, right: Partition): boolean {
+  return isDeepStrictEqual(
+    [left.sections, left.shared],
+    [right.sections, right.shared],
+  );
+}
+
+/** Returns every distinct partition that has at least two sections, the most explicit first. */
 export function listPartitions(sentences: ParsedSentence[]): Partition[] {
-  return [
+  const partitions = [
     ...MARKED_START_TESTS,
     createCardStartTest(sentences),
     ...UNMARKED_START_TESTS,
@@ -153,4 +161,9 @@ export function listPartitions(sentences: ParsedSentence[]): Partition[] {
   ]
     .map(isStart => partitionSentences(sentences, isStart))
     .filter(({sections}) => sections.length >= 2);
+  return partitions.filter(
+    (partition, index) =>
+      partitions.findIndex(other => isSamePartition(other, partition)) ===
+      index,
+  );
 }

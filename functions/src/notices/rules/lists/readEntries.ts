@@ -7,7 +7,7 @@ import {
 } from '../campaignEvidence';
 import {readKind} from '../fields/readKind';
 import {readTitle} from '../fields/readTitle';
-import {joinProse} from '../mentions/findMentions';
+import {hasSchedule, joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {readCampaign} from '../readCampaign';
 import {DATE_LABELS} from '../vocabulary/dates';
@@ -17,7 +17,6 @@ import {
   announcesCount,
   hasCampaignType,
   hasName,
-  hasSchedule,
   isProse,
   isTerseRow,
 } from './sentencePredicates';
@@ -51,7 +50,7 @@ function hasLabelledPostingDate(section: ParsedSentence[]): boolean {
 }
 
 /** Tells a campaign from a private errand in the same list, and from a detail of one campaign. */
-export function isCampaignEntry(
+function isCampaignEntry(
   {campaign, section}: ListEntry,
   shared: SharedEvidence,
 ): boolean {

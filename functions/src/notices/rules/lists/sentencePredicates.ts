@@ -19,10 +19,6 @@ export function hasCampaignType({prose}: ParsedSentence): boolean {
   return CAMPAIGN_TYPE_PATTERN.test(prose.replace(/협찬비|광고비/g, ''));
 }
 
-export function hasSchedule({dates, offsets}: ParsedSentence): boolean {
-  return dates.length + offsets.length > 0;
-}
-
 /** True for a full sentence, and false for a heading, a field or a terse note. */
 export function isProse({text}: ParsedSentence): boolean {
   return PROSE_ENDING_PATTERN.test(text);

@@ -114,6 +114,10 @@ export function findMentions(
   };
 }
 
+export function hasSchedule({dates, offsets}: ParsedSentence): boolean {
+  return dates.length + offsets.length > 0;
+}
+
 export function joinProse(sentences: ParsedSentence[]): string {
   return sentences.map(sentence => sentence.prose).join('\n');
 }
