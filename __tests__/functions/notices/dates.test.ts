@@ -227,3 +227,30 @@ test('takes no deadline from a clause about something else', async () => {
 
   expect(draft.reviewDeadline).toBeNull();
 });
+
+test('keeps a past visit in this year while the deadline that counts from it is open', async () => {
+  const draft = await readOnlyDraft(
+    '들녘화로 체험단 5/1 방문, 블로그 방문 후 7일 이내',
+  );
+
+  expect(draft).toMatchObject({
+    visitAt: '2027-05-01',
+    reviewDeadline: '2027-05-08',
+  });
+});
+
+test('resolves a receipt day without a month to the nearest occurrence', async () => {
+  const draft = await readOnlyDraft(
+    '솔솔 핸드크림 협찬 1일에 수령, 블로그 수령 후 7일 이내',
+  );
+
+  expect(draft.receivedAt).toBe('2027-05-01');
+});
+
+test('reads no visit from a choice of time slots', async () => {
+  const draft = await readOnlyDraft(
+    '들녘화로 블로그 체험단 선정! 5/8 2시, 5/10 5시 중 언제가 편하세요?',
+  );
+
+  expect(draft.visitAt).toBeNull();
+});

@@ -38,6 +38,16 @@ test.each(
       '5/10까지 모래알 카페 블로그\n5/13까지 들꽃 공방 블로그',
     'each row has only a name and a date':
       '남은 체험단 알려드려요\n모래알 카페 5/10까지\n들꽃 공방 5/13까지',
+    'the heading says that the dates are deadlines':
+      '블로그 체험단 마감 급한 순\n5/10 모래알 카페\n5/13 들꽃 공방',
+    'they share one line':
+      '안 쓴 블로그 체험단: 모래알 카페 5/10까지, 들꽃 공방 5/13까지',
+    'later sentences refer to each by one word':
+      '체험단 두 곳 잡았어요\n5/5 11시 모래알 한복\n5/6 15시 들꽃 테일러\n테일러는 블로그 5/13까지, 한복은 인스타 5/10까지',
+    'the results are grouped':
+      'SELECTED\nTidepool Poke\nBlog review due May 10\nMintwhistle Soap\nBlog review due May 13\nNOT SELECTED\nAlder Pool',
+    'the reader declines one by its name':
+      '[오팀장] [오전 11:01] 1. 모래알 체험단 블로그 5/10까지\n2. 달섬 헬스 체험단 블로그 5/11까지\n3. 들꽃 체험단 블로그 5/13까지\n[나] [오전 11:15] 헬스는 빼주세요',
     'one result is a rejection':
       '1. 모래알 카페 → 선정\n블로그 5/10까지\n2. 달섬 스파 → 미선정\n3. 들꽃 공방 → 선정\n블로그 5/13까지',
     'the reader declines one by its number':
@@ -76,6 +86,25 @@ test('gives a shared deadline to entries that have no date', async () => {
     {title: '모래알 카페', reviewDeadline: '2027-05-13'},
     {title: '들꽃 공방', reviewDeadline: '2027-05-13'},
   ]);
+});
+
+test('gives the day in the introduction to entries that have only a time', async () => {
+  const drafts = await readDrafts(
+    '5월 8일에 체험단 두 곳 잡았어요\n오전 11시 모래알 한복\n오후 3시 들꽃 테일러\n후기는 둘 다 블로그에 방문 후 7일 이내',
+  );
+
+  expect(drafts.map(draft => draft.visitAt)).toEqual([
+    '2027-05-08T11:00',
+    '2027-05-08T15:00',
+  ]);
+});
+
+test('reads posts with their own descriptions as one campaign', async () => {
+  const drafts = await readDrafts(
+    '또각공작소 키보드 협찬 잘 부탁드려요\n블로그 사용기는 5월 13일까지\n타건 영상은 틱톡에 5월 10일까지요',
+  );
+
+  expect(drafts).toMatchObject([{reviewDeadline: '2027-05-13'}]);
 });
 
 test('reads a table of platforms as one campaign', async () => {

@@ -61,6 +61,22 @@ export function includeRecentPast(
   return {...search, yearSearchStart: shiftDate(date, -RECENT_PAST_DAYS)};
 }
 
+/** A past visit stays in this year until the deadline that counts from it has passed. */
+function includeOpenOffset(
+  search: DateSearch,
+  {visitAt, reviewDeadline, reviewTargets}: StatedCampaign,
+): DateSearch {
+  const dayCount = Math.max(
+    ...[reviewDeadline, ...reviewTargets.map(target => target.deadline)].map(
+      ({offset}) => offset?.dayCount ?? 0,
+    ),
+  );
+  const start =
+    search.yearSearchStart ??
+    shiftDate(visitAt?.writtenOn ?? search.today, -dayCount);
+  return {...search, yearSearchStart: start};
+}
+
 export function resolveEventDates(
   campaign: StatedCampaign,
   search: DateSearch,
@@ -93,15 +109,21 @@ export function resolveEventDates(
     windowStart > visitWindowEnd;
 
   return {
-    visitDate: resolveDateBefore(campaign.visitAt, anchorDate, search),
+    visitDate: resolveDateBefore(
+      campaign.visitAt,
+      anchorDate,
+      includeOpenOffset(search, campaign),
+    ),
     visitWindowStart: isWindowReversed ? null : windowStart,
     visitWindowEnd,
     // A notice usually reports a receipt that has already happened.
-    receivedAt: resolveDateBefore(
-      campaign.receivedAt,
-      anchorDate,
-      includeRecentPast(search, search.today),
-    ),
+    receivedAt: resolveDateBefore(campaign.receivedAt, anchorDate, {
+      ...includeRecentPast(search, search.today),
+      monthSearchStart: shiftDate(
+        campaign.receivedAt?.writtenOn ?? search.today,
+        -SHORTEST_MONTH_DAYS / 2,
+      ),
+    }),
     draftDeadline: resolveDateBefore(
       campaign.draftDeadline,
       anchorDate,

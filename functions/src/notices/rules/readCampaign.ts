@@ -4,8 +4,11 @@ import type {
   StatedDeadline,
   StatedTarget,
 } from '../noticeExtractor';
+import {isAboutPost} from './deadlines/deadlineSubject';
+import {asksForPost, readDeadlines} from './deadlines/readDeadlines';
 import {
   assignDateRoles,
+  hasTime,
   isLabelledPostingDate,
   readDate,
   selectDate,
@@ -13,7 +16,6 @@ import {
 } from './fields/assignDateRoles';
 import type {AssignedDate} from './fields/assignDateRoles';
 import {isStatedAsDeadline} from './fields/getLabelledRole';
-import {asksForPost, readDeadlines} from './fields/readDeadlines';
 import {readDetails} from './fields/readDetails';
 import {readKind} from './fields/readKind';
 import {readMoney} from './fields/readMoney';
@@ -29,6 +31,14 @@ import {
   VISIT_OFFER_PATTERN,
 } from './vocabulary/campaigns';
 
+/** What the introduction of a list says about each entry. */
+export interface ListContext {
+  /** Applies to an entry that states no kind. */
+  sharedKind: CampaignKind | null;
+  listsDeadlines: boolean;
+}
+
+const NO_LIST_CONTEXT: ListContext = {sharedKind: null, listsDeadlines: false};
 const NO_DEADLINE: StatedDeadline = {date: null, offset: null};
 const MAX_NOTE_SENTENCE_COUNT = 4;
 
@@ -63,7 +73,9 @@ function reassignArticleDates(assignedDates: AssignedDate[]): AssignedDate[] {
       ? {...date, role: 'publish'}
       : date,
   );
-  const hasPostingDate = dates.some(isLabelledPostingDate);
+  const hasPostingDate = dates.some(
+    ({role}) => role === 'publish' || role === 'deadline',
+  );
   const unexplainedDates = dates.filter(
     date => date.role === 'visit' && !date.isLabelled,
   );
@@ -92,21 +104,47 @@ function inferKind(
     : 'experience';
 }
 
-/** Reads `sentences` as one campaign. `sharedKind` applies when they state no kind. */
+/** Under a heading such as "마감 순", a date with no label and no time is the deadline. */
+function reassignListedDeadline(dates: AssignedDate[]): AssignedDate[] {
+  const bareDate = dates.some(isLabelledPostingDate)
+    ? null
+    : dates.find(
+        date => date.role === 'visit' && !date.isLabelled && !hasTime(date),
+      );
+  return dates.map(date =>
+    date === bareDate ? {...date, role: 'deadline', isLabelled: true} : date,
+  );
+}
+
+/** Reads `sentences` as one campaign. */
 export function readCampaign(
   sentences: ParsedSentence[],
-  sharedKind: CampaignKind | null = null,
+  {sharedKind, listsDeadlines}: ListContext = NO_LIST_CONTEXT,
 ): StatedCampaign {
   const prose = joinProse(sentences);
-  const assignedDates = assignDateRoles(sentences);
+  const title =
+    readTitle(sentences)?.name ??
+    (hasHangul(prose) ? '새 캠페인' : 'New campaign');
+  const assignedDates = assignDateRoles(sentences).filter(
+    date => date.role !== 'deadline' || isAboutPost(date, title),
+  );
   const isArticle = (readKind(prose, false) ?? sharedKind) === 'articlePublish';
-  const dates = isArticle ? reassignArticleDates(assignedDates) : assignedDates;
+  const dates = isArticle
+    ? reassignArticleDates(assignedDates)
+    : listsDeadlines
+      ? reassignListedDeadline(assignedDates)
+      : assignedDates;
   const statedVisit = selectVisit(dates, {acceptsBareDate: false});
   const hasVisit = statedVisit !== null;
   const kind =
     readKind(prose, hasVisit) ??
     sharedKind ??
     inferKind(sentences, dates, hasVisit);
+  const deadlines = readDeadlines(
+    sentences,
+    dates,
+    sharedKind !== null || asksForPost(sentences),
+  );
   const visit =
     statedVisit ??
     selectVisit(dates, {acceptsBareDate: acceptsBareVisit(sentences, kind)});
@@ -116,20 +154,13 @@ export function readCampaign(
     visit !== null ||
     (kind !== 'articlePublish' &&
       (VISIT_OFFER_PATTERN.test(prose) || !DELIVERY_PATTERN.test(prose)));
-  const deadlines = readDeadlines(
-    sentences,
-    dates,
-    sharedKind !== null || asksForPost(sentences),
-  );
   const platformNames = new Set([
     ...readPlatformNames(sentences),
     ...deadlines.byPlatformName.keys(),
   ]);
 
   return {
-    title:
-      readTitle(sentences)?.name ??
-      (hasHangul(prose) ? '새 캠페인' : 'New campaign'),
+    title,
     kind: kind === 'productSponsor' && hasVisit ? 'visitSponsor' : kind,
     visitAt: visit && readVisit(visit, dates, sentences),
     visitWindowStart: window?.value.rangeStart

@@ -1,5 +1,7 @@
+import {MAX_DRAFT_COUNT} from '../../../../lib/Domain/limits';
 import type {NoticeExtractor, StatedCampaign} from '../noticeExtractor';
-import {isAdvertisement, isCampaign} from './campaignEvidence';
+import {isCampaign} from './evidence/campaignEvidence';
+import {isAdvertisement, isRejection} from './evidence/outcomes';
 import {readLines} from './layout/readLines';
 import {splitSentences} from './layout/splitSentences';
 import {splitCampaigns} from './lists/splitCampaigns';
@@ -11,12 +13,13 @@ async function extractCampaigns(text: string): Promise<StatedCampaign[]> {
   if (isAdvertisement(text)) {
     return [];
   }
-  const listedCampaigns = splitCampaigns(sentences);
-  if (listedCampaigns) {
-    return listedCampaigns;
-  }
-  const campaign = readCampaign(sentences);
-  return isCampaign(campaign, sentences) ? [campaign] : [];
+  const campaigns =
+    splitCampaigns(sentences) ??
+    (isRejection(sentences) ? [] : [readCampaign(sentences)]);
+  const hasCampaign = campaigns
+    .slice(0, MAX_DRAFT_COUNT)
+    .some(campaign => isCampaign(campaign, sentences));
+  return hasCampaign ? campaigns : [];
 }
 
 export const ruleExtractor: NoticeExtractor = {extractCampaigns};

@@ -5,13 +5,16 @@ import type {DateParts} from '../mentions/findDays';
 import {findLabels, quoteWithLabel} from '../mentions/findLabels';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {findTimes} from '../mentions/findTimes';
-import {findTerms} from '../textSpans';
+import {findTerms, hasHangul} from '../textSpans';
+import {FEE_LABEL_PATTERN} from '../vocabulary/amounts';
 import {CAMPAIGN_TYPE_PATTERN} from '../vocabulary/campaigns';
 import {
   DATE_LABELS,
   LIMIT_AFTER_PATTERN,
   MIDNIGHT_AFTER_PATTERN,
+  NEW_SUBJECT_PATTERN,
   ON_DAY_AFTER_PATTERN,
+  ON_DAY_BEFORE_PATTERN,
 } from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
 import {getLabelledRole, isCasualDay, isLimit} from './getLabelledRole';
@@ -37,12 +40,29 @@ export function hasTime({value, after}: LabelledDate): boolean {
   return Boolean(value.parts.time) || findTimes(after).length > 0;
 }
 
+/** Returns the last label before the date, unless another statement starts between them. */
+function findDistantLabel({before}: LabelledDate): DateLabel | null {
+  const label = findTerms(before, DATE_LABELS).at(-1);
+  if (!label || CAMPAIGN_TYPE_PATTERN.test(before)) {
+    return null;
+  }
+  return NEW_SUBJECT_PATTERN.test(before.slice(label.end)) ? null : label.value;
+}
+
 function inferRole(date: LabelledDate, topic: DateRole | null): DateRole {
   const {parts, rangeStart} = date.value;
   if (rangeStart !== null) {
     return 'unrelated';
   }
   if (isLimit(date)) {
+    return 'deadline';
+  }
+  const distantLabel = findDistantLabel(date);
+  if (
+    distantLabel === 'deadline' &&
+    !hasHangul(date.before) &&
+    !hasTime(date)
+  ) {
     return 'deadline';
   }
   if ((date.isRevision || date.isSuperseded) && !hasTime(date)) {
@@ -54,15 +74,15 @@ function inferRole(date: LabelledDate, topic: DateRole | null): DateRole {
     return 'visit';
   }
   if (isCasualDay(parts) && !('weekday' in parts)) {
-    return 'unrelated';
+    return hasTime(date) ? 'visit' : 'unrelated';
   }
-  const followsContent =
-    findTerms(date.before, DATE_LABELS).at(-1)?.value === 'content' &&
-    !CAMPAIGN_TYPE_PATTERN.test(date.before) &&
-    !ON_DAY_AFTER_PATTERN.test(date.after);
-  return followsContent || MIDNIGHT_AFTER_PATTERN.test(date.after)
-    ? 'deadline'
-    : 'visit';
+  if (distantLabel === 'content' && !ON_DAY_AFTER_PATTERN.test(date.after)) {
+    return ON_DAY_BEFORE_PATTERN.test(date.before) ? 'publish' : 'deadline';
+  }
+  if (FEE_LABEL_PATTERN.test(date.before) && date.after.startsWith('에 ')) {
+    return 'payment';
+  }
+  return MIDNIGHT_AFTER_PATTERN.test(date.after) ? 'deadline' : 'visit';
 }
 
 function isTopic(
@@ -106,7 +126,9 @@ export function assignDateRoles(sentences: ParsedSentence[]): AssignedDate[] {
     for (const date of findLabels(dates, DATE_LABELS, TRAILING_LABELS)) {
       const assignedDate = assignRole(date, assignedDates.at(-1), topic);
       assignedDates.push(assignedDate);
-      topic = isTopic(assignedDate.role) ? assignedDate.role : topic;
+      const {role, isLabelled} = assignedDate;
+      const isGuess = role === 'visit' && !isLabelled && !hasTime(date);
+      topic = isTopic(role) && !isGuess ? role : topic;
     }
   }
   return assignedDates;

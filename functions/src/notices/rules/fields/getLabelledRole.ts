@@ -3,18 +3,19 @@ import {isCalendarDay} from '../mentions/findDays';
 import type {DateParts} from '../mentions/findDays';
 import type {LabelledMention} from '../mentions/findLabels';
 import {findTerms, joinPatterns} from '../textSpans';
-import {AMOUNT_LABELS} from '../vocabulary/amounts';
-import {DELIVERY_PATTERN} from '../vocabulary/campaigns';
+import {FEE_LABEL_PATTERN} from '../vocabulary/amounts';
+import {DELIVERY_PATTERN, EXPERIENCE_PATTERN} from '../vocabulary/campaigns';
 import {
   CHOICE_OF_DAY_PATTERN,
   DATE_EXCLUSION_PATTERN,
   DATE_LABELS,
   DESCRIPTIVE_CONTENT_AFTER_PATTERN,
   ESTIMATE_PATTERN,
-  GENERIC_SUBMISSION_PATTERN,
   LIMIT_AFTER_PATTERN,
   LIMIT_BEFORE_PATTERN,
+  MODIFIER_AFTER_PATTERN,
   ON_DAY_AFTER_PATTERN,
+  ON_DAY_BEFORE_PATTERN,
   POST_TOPIC_PATTERN,
   QUOTED_COPY_BEFORE_PATTERN,
   REPORTED_SPEECH_PATTERN,
@@ -28,10 +29,6 @@ export type DateRole = Exclude<DateLabel, 'content' | 'booking'>;
 
 export type LabelledDate = LabelledMention<DateValue, DateLabel>;
 
-const FEE_LABEL_PATTERN = joinPatterns(
-  AMOUNT_LABELS.articleFee,
-  AMOUNT_LABELS.sponsorFee,
-);
 const POSTING_LABEL_PATTERN = joinPatterns(
   DATE_LABELS.content,
   DATE_LABELS.publish,
@@ -65,22 +62,36 @@ export function isCasualDay(parts: DateParts): boolean {
   );
 }
 
-/** True for "월~금", "둘째 주 금요일", the "어제" of a passing remark and a date in quoted copy. */
+/** True for "월~금", "둘째 주 금요일", the "어제" of a passing remark, "휴가(7/24)" and a date in quoted copy. */
 function namesNoScheduledDay({
   value,
   label,
   clauseBefore,
+  after,
 }: LabelledDate): boolean {
   const {parts, rangeStart} = value;
   const isWeekdayRange = rangeStart !== null && isCasualDay(parts);
   const isUnanchored =
-    !isCalendarDay(parts) && UNANCHORED_WEEK_PATTERN.test(clauseBefore);
+    (!isCalendarDay(parts) && UNANCHORED_WEEK_PATTERN.test(clauseBefore)) ||
+    /매[월달] $/.test(clauseBefore);
   const isPastRemark =
     (parts.dayOffset ?? 0) < 0 &&
     label?.value !== 'receipt' &&
     label?.value !== 'visit';
   const isQuotedCopy = QUOTED_COPY_BEFORE_PATTERN.test(clauseBefore);
-  return isWeekdayRange || isUnanchored || isPastRemark || isQuotedCopy;
+  const isAnnotation =
+    /[가-힣]\($/.test(clauseBefore) &&
+    /^\.?\)/.test(after) &&
+    label?.side === 'after' &&
+    !label.isAdjacent;
+  return (
+    MODIFIER_AFTER_PATTERN.test(after) ||
+    isAnnotation ||
+    isWeekdayRange ||
+    isUnanchored ||
+    isPastRemark ||
+    isQuotedCopy
+  );
 }
 
 function hasExclusion({
@@ -108,12 +119,15 @@ export function isStatedAsDeadline(date: LabelledDate): boolean {
   );
 }
 
+/** True for "5/19에", "5/19 당일" and "on May 19". */
+function isFixedDay({before, after}: LabelledDate): boolean {
+  return ON_DAY_BEFORE_PATTERN.test(before) || ON_DAY_AFTER_PATTERN.test(after);
+}
+
 function isPublishDay(date: LabelledDate): boolean {
-  const {label, before, after, value} = date;
+  const {label, value} = date;
   const isOnDay =
-    label?.isAdjacent &&
-    !isCasualDay(value.parts) &&
-    (/ on $/.test(before) || ON_DAY_AFTER_PATTERN.test(after));
+    label?.isAdjacent && !isCasualDay(value.parts) && isFixedDay(date);
   return (
     label?.value === 'publish' ||
     DATE_LABELS.publish.test(getClause(date)) ||
@@ -121,19 +135,17 @@ function isPublishDay(date: LabelledDate): boolean {
   );
 }
 
-/** True for "동의서는 5/6까지 작성": something is submitted, and it is not the post. */
-function isOtherSubmission(date: LabelledDate): boolean {
-  const clause = getClause(date).replace(GENERIC_SUBMISSION_PATTERN, '');
-  return (
-    /[가-힣]{2}(?<!기간|기한|마감|날짜)[은는] /.test(clause) &&
-    !POSTING_LABEL_PATTERN.test(clause)
-  );
-}
-
 function getPostingRole(date: LabelledDate): DateRole | null {
   const {label, value, clauseAfter} = date;
+  if (
+    DATE_LABELS.publish.test(clauseAfter) &&
+    /^ ?당일/.test(clauseAfter) &&
+    !clauseAfter.includes('까지')
+  ) {
+    return 'publish';
+  }
   if (isStatedAsDeadline(date)) {
-    return isOtherSubmission(date) ? 'unrelated' : 'deadline';
+    return 'deadline';
   }
   if (
     label?.side === 'before' &&
@@ -203,7 +215,8 @@ function getUnrelatedRole(date: LabelledDate): DateRole | null {
   }
   if (!isLimit(date)) {
     return date.value.parts.time &&
-      DATE_LABELS.visit.test(clause + date.after) &&
+      (DATE_LABELS.visit.test(clause + date.after) ||
+        EXPERIENCE_PATTERN.test(clause)) &&
       !DELIVERY_PATTERN.test(clause)
       ? 'visit'
       : 'unrelated';

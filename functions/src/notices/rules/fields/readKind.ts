@@ -1,6 +1,7 @@
 import type {CampaignKind} from '../../../../../lib/Domain/campaign';
 import {
   ARTICLE_PATTERN,
+  CAMPAIGN_TYPE_PATTERN,
   DELIVERY_PATTERN,
   EXPERIENCE_PATTERN,
   SELECTION_PATTERN,
@@ -8,6 +9,11 @@ import {
   SPONSORSHIP_PATTERN,
   VISIT_OFFER_PATTERN,
 } from '../vocabulary/campaigns';
+
+/** The name of a fee does not count: "협찬비". */
+export function namesCampaignType(text: string): boolean {
+  return CAMPAIGN_TYPE_PATTERN.test(text.replace(/협찬비|광고비/g, ''));
+}
 
 /** On a page about a 체험단, "기자단" on a line of its own is a menu entry. */
 function isArticle(prose: string): boolean {

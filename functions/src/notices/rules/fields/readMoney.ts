@@ -13,6 +13,7 @@ import {joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {hasHangul} from '../textSpans';
 import {
+  AGREED_AMOUNT_AFTER_PATTERN,
   AMOUNT_END_PATTERN,
   AMOUNT_LABELS,
   EXPENSE_AFTER_PATTERN,
@@ -73,6 +74,7 @@ function inferAmountRole(
   if (
     previousFee &&
     (isRevision ||
+      AGREED_AMOUNT_AFTER_PATTERN.test(clauseAfter) ||
       (standsAlone(amount) && clauseBefore.length === amount.start))
   ) {
     return previousFee.type;

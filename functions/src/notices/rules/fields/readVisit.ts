@@ -5,6 +5,7 @@ import type {Mention, ParsedSentence} from '../mentions/findMentions';
 import {
   ARRIVAL_REQUEST_AFTER_PATTERN,
   ASIDE_AFTER_PATTERN,
+  CHOICE_OF_SLOT_PATTERN,
   NEUTRAL_DATE_LABEL_PATTERN,
   NON_VISIT_TIME_PATTERN,
 } from '../vocabulary/dates';
@@ -24,7 +25,8 @@ const MAX_TIME_DISTANCE_SENTENCES = 3;
 function scoreVisit(date: AssignedDate): number {
   const {isRevision, isLabelled, before, value} = date;
   const isTimed = hasTime(date);
-  if (isCasualDay(value.parts) && !isTimed && !isRevision) {
+  const isPastVisit = isLabelled && (value.parts.dayOffset ?? 0) < 0;
+  if (isCasualDay(value.parts) && !isTimed && !isRevision && !isPastVisit) {
     return 0;
   }
   const hasLabel = isLabelled || NEUTRAL_DATE_LABEL_PATTERN.test(before);
@@ -63,15 +65,30 @@ function isLaterDay(date: DateParts, other: DateParts): boolean {
 
 /** A visit after the deadline would clear the deadline, so it needs clear evidence. */
 function isDoubtfulLateVisit(
-  {isRevision, label, value}: AssignedDate,
+  visit: AssignedDate,
   deadline: AssignedDate | null,
 ): boolean {
-  const isClear = isRevision || label?.value === 'visit';
+  const {isRevision, label, value} = visit;
+  const isClear =
+    isRevision ||
+    (label?.value === 'visit' && (label.isAdjacent || hasTime(visit)));
   return (
     !isClear &&
     deadline !== null &&
-    deadline.isLabelled &&
+    (deadline.isLabelled || !hasTime(visit)) &&
     isLaterDay(value.parts, deadline.value.parts)
+  );
+}
+
+/** True for each date in "5/8 2시, 5/10 5시 중 언제가 편하세요?". */
+function isOneOfSeveralOptions(
+  date: AssignedDate,
+  neighbors: (AssignedDate | undefined)[],
+): boolean {
+  return (
+    !date.isRevision &&
+    CHOICE_OF_SLOT_PATTERN.test(date.sentence.text) &&
+    neighbors.some(other => other?.sentence === date.sentence)
   );
 }
 
@@ -86,7 +103,8 @@ export function selectVisit(
   );
   const deadline = selectDate(dates, 'deadline');
   const candidates = filterDates(dates, 'visit').filter(
-    date =>
+    (date, index, visits) =>
+      !isOneOfSeveralOptions(date, [visits[index - 1], visits[index + 1]]) &&
       (acceptsBareDate || scoreVisit(date) > 0) &&
       !ASIDE_AFTER_PATTERN.test(date.after) &&
       !isDoubtfulLateVisit(date, deadline) &&

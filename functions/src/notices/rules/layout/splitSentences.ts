@@ -4,6 +4,7 @@ import {
   NUMBER_MARKER_PATTERN,
   SENTENCE_BREAK_PATTERN,
 } from '../vocabulary/layout';
+import {REJECTED_ENTRY_PATTERN} from '../vocabulary/lists';
 import type {Line} from './readLines';
 
 export interface Sentence extends Line {
@@ -15,7 +16,8 @@ export interface Sentence extends Line {
   rowHeading: string;
 }
 
-const MAX_HEADING_LENGTH = 20;
+const MAX_HEADING_LENGTH = 24;
+const MAX_QUESTION_LENGTH = 40;
 const MIN_COLUMN_COUNT = 3;
 
 function isHeading(text: string): boolean {
@@ -34,7 +36,9 @@ function isTableHeader(cells: string[]): boolean {
     cells.length >= MIN_COLUMN_COUNT &&
     cells.every(isHeading) &&
     cells.some(
-      cell => /기간|일$|date/i.test(cell) || DATE_LABELS.deadline.test(cell),
+      cell =>
+        /기간|일정?$|발행|date|publish/i.test(cell) ||
+        DATE_LABELS.deadline.test(cell),
     )
   );
 }
@@ -61,7 +65,11 @@ function toHeading(text: string): string {
 }
 
 function toQuestion(text: string): string {
-  return text.endsWith('?') ? toHeading(text) : '';
+  const lastSentence = text.split(SENTENCE_BREAK_PATTERN).at(-1) ?? '';
+  return /^\D*(?:\?|[까나]요)$/.test(lastSentence) &&
+    lastSentence.length <= MAX_QUESTION_LENGTH
+    ? lastSentence
+    : '';
 }
 
 function splitLine(line: Line, previousText: string): Sentence[] {
@@ -73,12 +81,14 @@ function splitLine(line: Line, previousText: string): Sentence[] {
       text,
       opens: index === 0 ? getLineOpening(line.text, previousText) : null,
       heading:
-        index === 0 ? toHeading(previousText) : toQuestion(texts[index - 1]),
+        index === 0
+          ? toHeading(previousText) || toQuestion(previousText)
+          : toQuestion(texts[index - 1]),
       rowHeading: '',
     }));
 }
 
-/** Splits prose into sentences and table rows into cells. */
+/** Splits prose into sentences and table rows into cells. Drops the row of a rejected application. */
 export function splitSentences(lines: Line[]): Sentence[] {
   let headers: string[] = [];
   return lines.flatMap((line, lineIndex): Sentence[] => {
@@ -92,6 +102,9 @@ export function splitSentences(lines: Line[]): Sentence[] {
         line,
         removeListMarker(lines[lineIndex - 1]?.text ?? ''),
       );
+    }
+    if (cells.some(cell => REJECTED_ENTRY_PATTERN.test(cell))) {
+      return [];
     }
     return cells.map((text, index) => ({
       ...line,

@@ -1,15 +1,17 @@
-import {hasPostingDate, isRejection} from '../campaignEvidence';
+import {isRejection} from '../evidence/outcomes';
+import {hasPostingDate} from '../evidence/postingDates';
 import {readPlatformNames} from '../fields/readPlatforms';
-import {hasIntroducedName} from '../fields/readTitle';
+import {hasIntroducedName, readTitle} from '../fields/readTitle';
 import {hasSchedule} from '../mentions/findMentions';
-import type {ParsedSentence} from '../mentions/findMentions';
 import {CARD_TAG_LINE_PATTERN} from '../vocabulary/layout';
 import type {Partition} from './listPartitions';
 import type {ListEntry} from './readEntries';
 import {
-  announcesCount,
   hasCampaignType,
+  isTerseRow,
   mentionsName,
+  readAnnouncedCount,
+  startsWithPlatform,
 } from './sentencePredicates';
 
 export interface CampaignList extends Partition {
@@ -17,54 +19,17 @@ export interface CampaignList extends Partition {
   entries: ListEntry[];
 }
 
+const MIN_LIST_SCORE = 8;
 const MAX_ENTRY_DISTANCE_SENTENCES = 10;
+const MAX_INTRODUCTION_SENTENCE_COUNT = 4;
+const MIN_NOTICE_TITLE_SCORE = 10;
 
-/** One campaign has one deadline for each platform. */
-function repeatsPlatform(entries: ListEntry[]): boolean {
-  const names = entries.flatMap(({section}) => readPlatformNames(section));
-  return new Set(names).size < names.length;
-}
-
-function countStatedDates(
-  entries: ListEntry[],
-  field: 'visitAt' | 'publishAt',
-): number {
-  return entries.filter(({campaign}) => campaign[field] !== null).length;
-}
-
-/** One campaign has one visit and one publish date. */
-function repeatsEvent(entries: ListEntry[]): boolean {
-  return (
-    countStatedDates(entries, 'visitAt') >= 2 ||
-    countStatedDates(entries, 'publishAt') >= 2
-  );
-}
-
-/** An introduction that names one business makes the list below it the details of one campaign. */
-function introducesOneCampaign(
-  sentences: ParsedSentence[],
-  entries: ListEntry[],
-): boolean {
-  const [firstSentence] = entries[0].section;
-  const introduction = sentences.slice(0, sentences.indexOf(firstSentence));
-  return (
-    hasIntroducedName(introduction) &&
-    !announcesCount(introduction) &&
-    !repeatsPlatform(entries) &&
-    !repeatsEvent(entries) &&
-    entries.filter(
-      ({section}) =>
-        section.some(hasCampaignType) || hasIntroducedName(section),
-    ).length < 2
-  );
-}
-
-/** One campaign has one name and one schedule, so a second of each proves a list. */
+/** One campaign has one name and one schedule, so a list needs a second of each. */
 function areSeparateCampaigns(entries: ListEntry[]): boolean {
   const campaigns = entries.map(({campaign}) => campaign);
   const nameCount = new Set(campaigns.map(({title}) => title)).size;
   const postingCount = campaigns.filter(hasPostingDate).length;
-  const visitCount = countStatedDates(entries, 'visitAt');
+  const visitCount = campaigns.filter(({visitAt}) => visitAt !== null).length;
   return nameCount >= 2 && Math.max(postingCount, visitCount) >= 2;
 }
 
@@ -73,80 +38,94 @@ function startsWithTitle({campaign, section}: ListEntry): boolean {
   return opening !== undefined && mentionsName(opening, campaign.title);
 }
 
-/** True when all entries or none name a platform, a visit or a kind. */
-function areDescribedAlike(entries: ListEntry[]): boolean {
-  const describedCount = entries.filter(
-    ({campaign, section}) =>
-      campaign.reviewTargets.length > 0 ||
-      campaign.visitAt !== null ||
-      section.some(hasCampaignType),
-  ).length;
-  return describedCount === 0 || describedCount === entries.length;
+/** A Korean noun of one or two syllables is rarely a proper name. */
+function hasLongTitleWord({campaign}: ListEntry): boolean {
+  return /\S\S[^\s은는을를이가]|\S{4}/.test(campaign.title);
 }
 
-/** True when the entries start close to each other and fill most of the text. */
-function isCompact({entries, sections}: CampaignList): boolean {
-  const sentences = sections.flat();
-  const startIndexes = entries.map(({section}) =>
-    sentences.indexOf(section[0]),
-  );
-  const distances = startIndexes
-    .slice(1)
-    .map((start, index) => start - startIndexes[index]);
-  return (
-    Math.max(...distances) <= MAX_ENTRY_DISTANCE_SENTENCES &&
-    entries.flatMap(({section}) => section).length * 2 >= sentences.length
-  );
+function namesPlatform({section}: ListEntry): boolean {
+  return readPlatformNames(section).length > 0;
 }
 
-function isAppointmentWithSharedDeadline({
-  campaign,
-  hasOwnPostingDate,
-}: ListEntry): boolean {
-  return (
-    Boolean(campaign.visitAt?.time) &&
-    !hasOwnPostingDate &&
-    hasPostingDate(campaign)
-  );
+function statesAmount({section}: ListEntry): boolean {
+  return section.some(({amounts}) => amounts.length > 0);
 }
 
-/** Several visits alone can be proposals for one appointment. */
-function hasProofBeyondVisits({entries, shared}: CampaignList): boolean {
-  return (
-    announcesCount(shared) ||
-    entries.every(entry => entry.hasOwnPostingDate) ||
-    entries.every(isAppointmentWithSharedDeadline) ||
-    entries.every(({section}) => section.some(hasCampaignType))
-  );
-}
-
-/** Such an entry corrects the one before it. */
-function startsWithRevision({section}: ListEntry): boolean {
+function correctsPreviousEntry({section}: ListEntry): boolean {
   const dates = section.find(hasSchedule)?.dates ?? [];
-  return dates.some(date => date.isRevision);
+  return (
+    dates.some(date => date.isRevision) &&
+    !dates.some(date => date.isSuperseded) &&
+    !section.some(hasCampaignType)
+  );
 }
 
-function isUnmarkedList(list: CampaignList): boolean {
-  const {entries} = list;
+/** One campaign can have a deadline for each platform: "릴스는 5/9까지, 레시피 블로그는 5/19까지". */
+function describesPost({section}: ListEntry): boolean {
+  return !section.some(hasCampaignType) && startsWithPlatform(section[0]);
+}
+
+/** True when only the first entry states a kind, and each one adds another platform. */
+function continuesFirstEntry(entries: ListEntry[]): boolean {
+  const names = entries.flatMap(({section}) => readPlatformNames(section));
   return (
-    isCompact(list) &&
-    areDescribedAlike(entries) &&
-    entries.every(startsWithTitle) &&
-    !entries.some(startsWithRevision)
+    entries.findLastIndex(({section}) => section.some(hasCampaignType)) === 0 &&
+    new Set(names).size === names.length
   );
+}
+
+/** The entries of a list are alike, so a property counts when all of them have it. */
+function scoreEntries(entries: ListEntry[]): number {
+  const appointments = entries.filter(({campaign}) => campaign.visitAt?.time);
+  return [
+    entries.every(namesPlatform) ? 4 : 0,
+    entries.every(entry => entry.hasOwnPostingDate) ? 2 : 0,
+    entries.every(statesAmount) ? 2 : 0,
+    entries.every(({section}) => isTerseRow(section[0])) ? 2 : 0,
+    appointments.length >= 2 ? 2 : 0,
+    entries.every(startsWithTitle) ? 1 : 0,
+    entries.every(({section}) => hasIntroducedName(section)) ? 1 : 0,
+    entries.every(hasLongTitleWord) ? 1 : 0,
+    entries.some(correctsPreviousEntry) ? -6 : 0,
+    appointments.length < 2 && continuesFirstEntry(entries) ? -3 : 0,
+    entries.some(describesPost) ? -4 : 0,
+  ].reduce((total, score) => total + score);
+}
+
+function scoreLayout({entries, isMarked}: CampaignList): number {
+  const startIndexes = entries.map(({section}) => section[0].index);
+  const maxDistance = Math.max(
+    ...startIndexes.slice(1).map((start, index) => start - startIndexes[index]),
+  );
+  return [
+    isMarked ? 2 : 0,
+    entries[0].section[0].opens === 'tableRow' ? 2 : 0,
+    maxDistance <= MAX_ENTRY_DISTANCE_SENTENCES ? 2 : 0,
+    maxDistance === 1 ? 1 : 0,
+  ].reduce((total, score) => total + score);
+}
+
+/** A long introduction, or one that names a business, makes the entries details of one campaign. */
+function scoreSharedText({entries, shared}: CampaignList): number {
+  const firstIndex = entries[0].section[0].index;
+  const introduction = shared.filter(({index}) => index < firstIndex);
+  const titleScore = readTitle(introduction)?.score ?? 0;
+  return [
+    readAnnouncedCount(shared) === entries.length ? 4 : 0,
+    shared.some(({index, isSubject}) => index > firstIndex && !isSubject)
+      ? 2
+      : 0,
+    titleScore >= MIN_NOTICE_TITLE_SCORE ? -2 : 0,
+    introduction.length > MAX_INTRODUCTION_SENTENCE_COUNT ? -3 : 0,
+  ].reduce((total, score) => total + score);
 }
 
 /** False when the entries of `list` are parts of one notice. */
-export function isCampaignList(
-  list: CampaignList,
-  sentences: ParsedSentence[],
-): boolean {
-  const {entries, isMarked, shared} = list;
+export function isCampaignList(list: CampaignList): boolean {
   return (
-    areSeparateCampaigns(entries) &&
-    hasProofBeyondVisits(list) &&
-    (isMarked || isUnmarkedList(list)) &&
-    !introducesOneCampaign(sentences, entries) &&
-    !isRejection(shared)
+    areSeparateCampaigns(list.entries) &&
+    !isRejection(list.shared) &&
+    scoreEntries(list.entries) + scoreLayout(list) + scoreSharedText(list) >=
+      MIN_LIST_SCORE
   );
 }

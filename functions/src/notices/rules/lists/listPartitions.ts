@@ -2,6 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {MAX_DRAFT_COUNT} from '../../../../../lib/Domain/limits';
 import {
   assignDateRoles,
+  hasTime,
   isLabelledPostingDate,
 } from '../fields/assignDateRoles';
 import {findNames} from '../fields/findNames';
@@ -13,12 +14,14 @@ import {
   ENTRY_PREFIX_PATTERN,
   ORDINAL_PATTERN,
   SHARED_SENTENCE_PATTERN,
+  TOPIC_WORD_PATTERN,
 } from '../vocabulary/lists';
 import {
   announcesCount,
   hasCampaignType,
   hasName,
   isProse,
+  isTimeSlot,
   mentionsName,
 } from './sentencePredicates';
 
@@ -54,6 +57,7 @@ const UNMARKED_START_TESTS: StartTest[] = [
   sentence => hasCampaignType(sentence) && hasName(sentence),
   sentence => sentence.opens === 'line' && startsWithName(sentence),
   startsWithName,
+  isTimeSlot,
 ];
 
 /** A card starts at its title, or at the line of tags above that: "배송 · 블로그". */
@@ -95,19 +99,53 @@ function createRowStartTest(sentences: ParsedSentence[]): StartTest {
     (acceptsProse || !isProse(sentence));
 }
 
-/** Finds the earlier section that "단백한끼만 2/1까지로 바꿨습니다" corrects. */
-function findCorrectedSection(
+/** Finds the earlier section that "한복은 5/29까지" or "단백한끼만 2/1로 바꿨습니다" is about. */
+function findReferencedSection(
   sentence: ParsedSentence,
   sections: ParsedSentence[][],
 ): ParsedSentence[] | undefined {
   const hasMarker = sentence.opens !== null && sentence.opens !== 'line';
-  if (hasMarker || !sentence.dates.some(date => date.isRevision)) {
+  if (hasMarker || !hasSchedule(sentence)) {
     return undefined;
   }
+  const isCorrection = sentence.dates.some(date => date.isRevision);
+  const topics = (sentence.prose.match(TOPIC_WORD_PATTERN) ?? []).filter(
+    word => findNames(word).length > 0,
+  );
   return sections.slice(0, MAX_DRAFT_COUNT).find(([opening]) => {
     const [name] = findNames(opening.prose);
-    return name && mentionsName(sentence, name.value);
+    return (
+      (isCorrection && name && mentionsName(sentence, name.value)) ||
+      (sections.length >= 2 &&
+        !hasCampaignType(sentence) &&
+        topics.some(topic => opening.text.includes(topic)))
+    );
   });
+}
+
+/** True for "휴가(7/24) 전에 쓸 체험단", whose date belongs to no campaign. */
+function isListHeading([opening, ...rest]: ParsedSentence[]): boolean {
+  return (
+    opening.index === 0 &&
+    rest.length === 0 &&
+    hasCampaignType(opening) &&
+    opening.offsets.length === 0 &&
+    assignDateRoles([opening]).every(
+      date =>
+        date.role === 'unrelated' ||
+        (date.role === 'visit' && !date.isLabelled && !hasTime(date)),
+    )
+  );
+}
+
+/** Without markers, a heading and the sections above the first date are the introduction. */
+function countIntroductorySections(sections: ParsedSentence[][]): number {
+  const firstEntryIndex = sections.findIndex(
+    section =>
+      (section.some(hasSchedule) || isTimeSlot(section[0])) &&
+      !isListHeading(section),
+  );
+  return Math.max(firstEntryIndex, 0);
 }
 
 function partitionSentences(
@@ -122,11 +160,14 @@ function partitionSentences(
     // A sentence about all entries ends an unmarked list.
     const isBelowList =
       !isMarked && currentSection === shared && sections.length >= 2;
-    const correctedSection = findCorrectedSection(sentence, sections);
-    if (correctedSection) {
-      currentSection = correctedSection;
+    const referencedSection = findReferencedSection(sentence, sections);
+    if (referencedSection) {
+      currentSection = referencedSection;
     } else if (
       sentence.isSubject ||
+      (sections.length === 0 &&
+        sentence.opens !== 'tableRow' &&
+        announcesCount([sentence])) ||
       SHARED_SENTENCE_PATTERN.test(sentence.text)
     ) {
       currentSection = shared;
@@ -136,11 +177,9 @@ function partitionSentences(
     }
     currentSection.push(sentence);
   }
-  // Without markers, the sections above the first date are the introduction.
-  const firstDatedIndex = sections.findIndex(section =>
-    section.some(hasSchedule),
-  );
-  const introduction = isMarked ? [] : sections.splice(0, firstDatedIndex);
+  const introduction = isMarked
+    ? []
+    : sections.splice(0, countIntroductorySections(sections));
   return {shared: [...introduction.flat(), ...shared], sections, isMarked};
 }
 

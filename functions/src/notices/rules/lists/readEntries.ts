@@ -1,15 +1,13 @@
-import type {CampaignKind} from '../../../../../lib/Domain/campaign';
-import type {StatedCampaign} from '../../noticeExtractor';
-import {
-  hasPostingDate,
-  isDeadlineStated,
-  isRejection,
-} from '../campaignEvidence';
+import type {StatedCampaign, StatedDate} from '../../noticeExtractor';
+import {isRejection} from '../evidence/outcomes';
+import {hasPostingDate, isDeadlineStated} from '../evidence/postingDates';
+import {assignDateRoles, readDate} from '../fields/assignDateRoles';
 import {readKind} from '../fields/readKind';
 import {readTitle} from '../fields/readTitle';
 import {hasSchedule, joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {readCampaign} from '../readCampaign';
+import type {ListContext} from '../readCampaign';
 import {DATE_LABELS} from '../vocabulary/dates';
 import {REJECTED_ENTRY_PATTERN} from '../vocabulary/lists';
 import type {Partition} from './listPartitions';
@@ -66,13 +64,17 @@ function isCampaignEntry(
     return true;
   }
   if (isTableRow || section.some(hasCampaignType) || shared.hasDeadline) {
-    return hasPostingDate(campaign) || hasVisit(campaign);
+    return (
+      hasPostingDate(campaign) ||
+      hasVisit(campaign) ||
+      campaign.receivedAt !== null
+    );
   }
   return (
     hasPostingDate(campaign) &&
     (shared.hasCount ||
       hasLabelledPostingDate(section) ||
-      (isTerseRow(section[0]) && shared.hasCampaignType))
+      (shared.hasCampaignType && isTerseRow(section[0])))
   );
 }
 
@@ -99,25 +101,50 @@ function inheritSharedValues(
       campaign.reviewTargets.length > 0
         ? campaign.reviewTargets
         : sharedTargets,
+    receivedAt: campaign.receivedAt ?? shared.receivedAt,
     fees: campaign.fees.length > 0 ? campaign.fees : shared.fees,
     siteName: campaign.siteName ?? shared.siteName,
   };
 }
 
-/** Closing remarks follow the last entry, so the title comes from the text up to its last date. */
-function readEntry(
-  section: ParsedSentence[],
-  sharedKind: CampaignKind | null,
-): ListEntry {
-  const campaign = readCampaign(section, sharedKind);
-  const title = readTitle(
-    section.slice(0, section.findLastIndex(hasSchedule) + 1),
+/** A chat's speaker and the remarks after the last entry belong to the whole list. */
+function readEntryTitle(section: ParsedSentence[]): string | undefined {
+  const lastDate = assignDateRoles(section).findLast(
+    ({role}) => role !== 'unrelated',
   );
+  const ownSentences = section
+    .filter(
+      ({index, offsets}) =>
+        index <= (lastDate?.sentenceIndex ?? section[0].index) ||
+        offsets.length > 0,
+    )
+    .map(sentence => ({...sentence, speaker: null}));
+  return readTitle(ownSentences)?.name;
+}
+
+function readEntry(section: ParsedSentence[], context: ListContext): ListEntry {
+  const campaign = readCampaign(section, context);
   return {
-    campaign: {...campaign, title: title?.name ?? campaign.title},
+    campaign: {...campaign, title: readEntryTitle(section) ?? campaign.title},
     section,
     hasOwnPostingDate: hasPostingDate(campaign),
   };
+}
+
+/** An entry with only a time is on the day of the entry above it, or of the introduction. */
+function inheritVisitDays(
+  entries: ListEntry[],
+  sharedDay: StatedDate | null,
+): ListEntry[] {
+  let day = sharedDay;
+  return entries.map(entry => {
+    const {campaign, section} = entry;
+    const [time] = section[0].times;
+    day = campaign.visitAt ?? day;
+    return day && time && campaign.visitAt === null
+      ? {...entry, campaign: {...campaign, visitAt: {...day, time: time.value}}}
+      : entry;
+  });
 }
 
 /** Reads the sections that are campaigns. */
@@ -128,9 +155,15 @@ export function readEntries({shared, sections}: Partition): ListEntry[] {
     hasCount: announcesCount(shared),
     hasCampaignType: shared.some(hasCampaignType),
   };
-  const sharedKind = readKind(joinProse(shared), false);
-  return sections
-    .map(section => readEntry(section, sharedKind))
+  const sharedProse = joinProse(shared);
+  const context = {
+    sharedKind: readKind(sharedProse, false),
+    listsDeadlines:
+      !sharedEvidence.hasDeadline && DATE_LABELS.deadline.test(sharedProse),
+  };
+  const sharedDay = readDate(assignDateRoles(shared), 'visit');
+  const entries = sections.map(section => readEntry(section, context));
+  return inheritVisitDays(entries, sharedDay)
     .filter(entry => isCampaignEntry(entry, sharedEvidence))
     .map(entry => ({
       ...entry,

@@ -1,10 +1,12 @@
 import {findNames} from '../fields/findNames';
+import {namesCampaignType} from '../fields/readKind';
 import {joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
-import {maskSpans} from '../textSpans';
-import {CAMPAIGN_TYPE_PATTERN} from '../vocabulary/campaigns';
+import {findTerms, maskSpans} from '../textSpans';
+import {AMOUNT_LABELS} from '../vocabulary/amounts';
 import {PROSE_ENDING_PATTERN} from '../vocabulary/layout';
 import {CAMPAIGN_COUNT_PATTERN, COUNT_WORDS} from '../vocabulary/lists';
+import {PLATFORM_TERMS} from '../vocabulary/platforms';
 
 export function hasName({prose}: ParsedSentence): boolean {
   return findNames(prose).length > 0;
@@ -14,9 +16,8 @@ export function mentionsName({text}: ParsedSentence, name: string): boolean {
   return text.includes(name.split(' ')[0]);
 }
 
-/** The name of a fee does not count: "협찬비". */
 export function hasCampaignType({prose}: ParsedSentence): boolean {
-  return CAMPAIGN_TYPE_PATTERN.test(prose.replace(/협찬비|광고비/g, ''));
+  return namesCampaignType(prose);
 }
 
 /** True for a full sentence, and false for a heading, a field or a terse note. */
@@ -24,12 +25,16 @@ export function isProse({text}: ParsedSentence): boolean {
   return PROSE_ENDING_PATTERN.test(text);
 }
 
-/** True for "아삭촌 총각김치 2/25까지": a name, a date and nothing else. */
-export function isTerseRow({prose}: ParsedSentence): boolean {
-  const names = findNames(prose);
+/** True for "아삭촌 총각김치 2/25까지": a name and a date, with at most a fee and a remark in parentheses. */
+export function isTerseRow({prose, dates}: ParsedSentence): boolean {
+  const row = prose
+    .replace(/\([^()]*\)|까지|발행|마감/g, '')
+    .replace(AMOUNT_LABELS.articleFee, '');
+  const names = findNames(row);
   return (
+    dates.length > 0 &&
     names.length === 1 &&
-    /^\P{L}*(?:까지\P{L}*)?$/u.test(maskSpans(prose, names))
+    /^\P{L}*$/u.test(maskSpans(row, names))
   );
 }
 
@@ -41,4 +46,29 @@ export function readAnnouncedCount(sentences: ParsedSentence[]): number | null {
 
 export function announcesCount(sentences: ParsedSentence[]): boolean {
   return readAnnouncedCount(sentences) !== null;
+}
+
+/** True for "오전 11시 고운깃 한복", whose day is stated above the list. */
+export function isTimeSlot(sentence: ParsedSentence): boolean {
+  const {times, dates} = sentence;
+  return (
+    dates.length === 0 &&
+    times.length === 1 &&
+    /^(?:같은 날 )?$/.test(times[0].before) &&
+    hasName(sentence)
+  );
+}
+
+/** True for "인스타 개봉 사진", and for "레시피 블로그" inside a line, where the name describes the post. */
+export function startsWithPlatform({prose, opens}: ParsedSentence): boolean {
+  const [name] = findNames(prose);
+  const [platform] = findTerms(prose, PLATFORM_TERMS);
+  if (!name || !platform) {
+    return false;
+  }
+  const describesPost =
+    opens === null &&
+    !/[은는]$/.test(name.value) &&
+    platform.start === name.end + 1;
+  return platform.start <= name.start || describesPost;
 }

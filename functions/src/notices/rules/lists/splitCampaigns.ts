@@ -1,7 +1,11 @@
+import {MAX_DRAFT_COUNT} from '../../../../../lib/Domain/limits';
 import type {StatedCampaign} from '../../noticeExtractor';
-import {joinProse} from '../mentions/findMentions';
+import {hasSchedule, joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
-import {DECLINED_ENTRY_PATTERN} from '../vocabulary/lists';
+import {
+  DECLINED_ENTRY_PATTERN,
+  RESULT_HEADING_PATTERN,
+} from '../vocabulary/lists';
 import {isCampaignList} from './listEvidence';
 import type {CampaignList} from './listEvidence';
 import {listPartitions} from './listPartitions';
@@ -15,9 +19,31 @@ function findDeclinedSections(
   const chatProse = joinProse(
     sentences.filter(({speaker}) => speaker !== null),
   );
-  return [...chatProse.matchAll(DECLINED_ENTRY_PATTERN)].map(
-    ([, entryNumber]) => sections[Number(entryNumber) - 1],
+  const refusals = [...chatProse.matchAll(DECLINED_ENTRY_PATTERN)].slice(
+    0,
+    MAX_DRAFT_COUNT,
   );
+  return sections.filter(([opening], index) =>
+    refusals.some(([, entryNumber, word]) =>
+      word ? opening.text.includes(word) : Number(entryNumber) === index + 1,
+    ),
+  );
+}
+
+/** Removes the group below "NOT SELECTED" from a list that is grouped by result. */
+function dropRejectedGroups(sentences: ParsedSentence[]): ParsedSentence[] {
+  const firstHeadingIndex = sentences.findIndex(({text}) =>
+    RESULT_HEADING_PATTERN.test(text),
+  );
+  if (firstHeadingIndex > sentences.findIndex(hasSchedule)) {
+    return sentences;
+  }
+  let isRejected = false;
+  return sentences.filter(({text}) => {
+    const heading = RESULT_HEADING_PATTERN.exec(text);
+    isRejected = heading ? heading[1] !== undefined : isRejected;
+    return !isRejected;
+  });
 }
 
 /** Without a count or a marker the longest list wins, since merging two campaigns loses a deadline. */
@@ -37,9 +63,9 @@ function selectList(
 export function splitCampaigns(
   sentences: ParsedSentence[],
 ): StatedCampaign[] | null {
-  const lists = listPartitions(sentences)
+  const lists = listPartitions(dropRejectedGroups(sentences))
     .map(partition => ({...partition, entries: readEntries(partition)}))
-    .filter(list => isCampaignList(list, sentences));
+    .filter(isCampaignList);
   const list = selectList(lists, readAnnouncedCount(sentences));
   if (!list) {
     return null;

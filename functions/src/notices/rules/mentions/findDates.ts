@@ -20,7 +20,7 @@ interface DatesAndTimes {
 
 const TIME_GAP_PATTERN =
   /^[).,]? ?(?:[에은는@(/-]|at|from|around|점심|저녁|런치|디너)? ?$/i;
-const RANGE_GAP_PATTERN = /^[).]? ?(?:[~-]|부터|through|until) ?(?:내년 )?$/i;
+const RANGE_GAP_PATTERN = /^[).]? ?(?:[~-]|부터|through|until) ?(?:내년 |')?$/i;
 // These also join an old date to its replacement: "10월 22일에서 10월 29일로 변경".
 const AMBIGUOUS_RANGE_GAP_PATTERN = /^\)? ?(?:에서|to) ?$/i;
 

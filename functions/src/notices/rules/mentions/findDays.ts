@@ -22,7 +22,7 @@ const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(
 );
 
 // A number pair before one of these is a measurement or a ratio: "1.2 L", "3/4 full".
-const UNIT = String.raw`(?![.,/-]?\d|:\d\d| ?(?:%|(?:[ap]m(?! ?\d)|[kmc]?[glm]|oz|mb|gb|sec|min|hours?|stars?|full|cups?|inch\w*)\b|(?:배|점|장|개|명|인치|리터|컵|초|분|층|평|비율|정도|시간|스푼|키로)(?:[은는이가을를로의씩만]|으로)?(?![가-힣])))`;
+const UNIT = String.raw`(?![.,/-]?\d|:\d\d|씩| ?(?:%|(?:[ap]m(?! ?\d)|[kmc]?[glm]|oz|mb|gb|sec|min|hours?|stars?|full|cups?|inch\w*)\b|(?:배|점|장|개|명|인치|리터|컵|초|분|층|평|비율|정도|시간|스푼|키로)(?:[은는이가을를로의씩만]|으로)?(?![가-힣])))`;
 const NUMBER_START = String.raw`(?<![\dA-Za-z]|\d[.,/:])`;
 const MONTH_PREFIX = String.raw`(?:\d[./]|\b(?:${MONTH_NAMES.join('|')})[a-z]{0,6} )`;
 const WEEKDAY_SUFFIX_PATTERN =
@@ -55,7 +55,7 @@ function getPeriodOffset(word: string): number {
 /** The forms that chrono's Korean and English parsers lack or misread. */
 const DAY_RULES: TokenRule<DateParts>[] = [
   [
-    /(?<=마감일?까지 )\d\d?일|(?<![\d월] ?)\d\d?일(?= ?남[았음은])/,
+    /(?<=마감일?까지 )\d\d?일|(?<![\d월] ?)\d\d?일(?= ?남[았음은])|(?<=\b(?:due|closes|ends) in )\d\d? days?\b(?! (?:of|from|after))/,
     ([text]) => ({dayOffset: parseInt(text, 10)}),
   ],
   [
@@ -92,11 +92,14 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     ([, month]) => ({month: Number(month), isMonthEnd: true}),
   ],
   [
-    /(?:이번 ?달|이 ?달|다음 ?달|담 ?달|[당금익]월) ?(?:말일?(?!고)|마지막 ?날|(?=안에|안으로|내로|중으로|까지))|월말|말일|\bend of (?:the |this |next )?month/i,
+    /(?:이번 ?달|이 ?달|다음 ?달|담 ?달|[당금익]월) ?(?:말일?(?!고)|마지막 ?날|(?=안에|안으로|내로|중으로|까지))|월말|말일|\b(?:end|last day) of (?:the |this |next )?month/i,
     ([text]) => ({monthOffset: getPeriodOffset(text), isMonthEnd: true}),
   ],
   [
-    new RegExp(String.raw`\bend of (${MONTH_NAMES.join('|')})[a-z]*`, 'i'),
+    new RegExp(
+      String.raw`\b(?:end|last day) of (${MONTH_NAMES.join('|')})[a-z]*`,
+      'i',
+    ),
     ([, name]) => ({
       month: MONTH_NAMES.indexOf(name.toLowerCase()) + 1,
       isMonthEnd: true,
@@ -107,7 +110,7 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     ([, word, day]) => ({monthOffset: getPeriodOffset(word), day: Number(day)}),
   ],
   [
-    /(?<![\d./]|\d[박~-] ?|[매익]월 ?|최소 |최대 |약 |(?:배송|방문|예약|촬영) (?=\d일 전))([12]?\d|3[01])일(?! ?(?:간|동안|이상|정도|전(?!까지)|차|치|분|째|권|[후뒤]|\d회)|\))/,
+    /(?<![\d./]|\d[박~-] ?|[매익]월 ?|최소 |최대 |약 |(?:배송|방문|예약|촬영) (?=\d일 전))([12]?\d|3[01])일(?! ?(?:간|동안|이상|정도|전(?!까지)|차|치|분|째|권|[후뒤]|지[났나]|연장|\d회)|\))/,
     ([, day]) => ({day: Number(day)}),
   ],
   [
@@ -129,6 +132,7 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     /(?<=마감(?:일|까지)? ?)D-(\d\d?|day)/i,
     ([, count]) => ({dayOffset: Number(count) || 0}),
   ],
+  [/방금(?= (?:잘 |택배 )?(?:받았|도착|수령))/, () => ({dayOffset: 0})],
   [
     /(?<![가-힣])([금명])일(?=까지|[이은] |[^가-힣]|$)/,
     ([, word]) => ({dayOffset: word === '금' ? 0 : 1}),

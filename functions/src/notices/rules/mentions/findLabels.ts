@@ -14,7 +14,7 @@ export interface LabelledMention<Value, Meaning> extends Mention<Value> {
 
 // What may stand between a label and its value: "발행일은 ", " 1건: ~", " is on ".
 const LEADING_GAP_PATTERN =
-  /^(?:[^가-힣a-z\d]|\d{1,2} ?[건편회개]|일[자시정]?|날짜?|기간|예정|희망|[은는]요|[은는이가도을를]|에는?|총|각|딱|꼭|늦어도|기존|내년|건당|으?로|\b(?:is|of|on|by|for|the|date|period|to|from)\b){0,12}$/i;
+  /^(?:[^가-힣a-z\d]|\d{1,2} ?[건편회개]|일[자시정]?|날짜?|기간|예정|희망|[은는]요|[은는이가도을를]|에는?|총|각|딱|꼭|늦어도|기존|내년|건당|으?로|\b(?:is|of|on|by|for|the|date|period|to|from|when)\b){0,12}$/i;
 const TRAILING_GAP_PATTERN =
   /^(?:[^가-힣a-z\d]|까지|당일|으?로|[에은는만의]|\b(?:for|as|an?|in)\b){0,6}$/i;
 const MAX_QUOTE_LENGTH = 40;

@@ -34,6 +34,8 @@ export interface Mention<Value> extends Token<Value> {
 }
 
 export interface ParsedSentence extends Sentence {
+  /** The position in the whole text. */
+  index: number;
   /** `text` with links, phone numbers and every mention masked. */
   prose: string;
   amounts: Mention<number>[];
@@ -68,7 +70,7 @@ function addContext<Value>(
     const isRevision =
       followsSuperseded ||
       sentence.isRevision ||
-      AGREEMENT_AFTER_PATTERN.test(after) ||
+      (AGREEMENT_AFTER_PATTERN.test(after) && !/\bany/i.test(before)) ||
       REVISION_PATTERN.test(`${before} ${clauseAfter}`);
     const isSuperseded =
       SUPERSEDED_BEFORE_PATTERN.test(before) ||
@@ -106,6 +108,7 @@ export function findMentions(
   const {dates, times} = findDatesAndTimes(textWithoutOffsets);
   return {
     ...sentence,
+    index: sentenceIndex,
     prose: maskSpans(maskSpans(textWithoutOffsets, dates), times),
     amounts: addContext(amounts, text, sentence, sentenceIndex),
     offsets: addContext(offsets, text, sentence, sentenceIndex),

@@ -64,7 +64,7 @@ const OFFSET_RULES: TokenRule<number>[] = [
   ],
   [
     new RegExp(
-      String.raw`\b(?:within|you(?:'ll)? have|due in|take up to) ${DURATION}`,
+      String.raw`\b(?:within|you(?:'ll)? have|take up to) ${DURATION}`,
       'i',
     ),
     countDays,
@@ -74,15 +74,40 @@ const OFFSET_RULES: TokenRule<number>[] = [
     countDays,
   ],
   [
-    /(?:\bD ?|(?<=(?:방문|수령)일? ?))\+ ?(\d{1,3})일?/i,
+    /(?:\bD ?|(?<=(?:방문|수령|visit|delivery)일? ?))\+ ?(\d{1,3})(?:일| days?)?/i,
     ([, count]) => Number(count),
   ],
   [/(?<=[가-힣] ?)\+ ?(\d{1,3})일/, ([, count]) => Number(count)],
   [/(?:다음 ?날|익일)까지/, () => 1],
-  [/당일 ?(?:까지|안에|중)/, () => 0],
+  [
+    /(?<=^|[^가-힣] |(?:[은는신]|방문|수령|체험|촬영|이용) ?)당일 ?(?:까지|안에|중)/,
+    () => 0,
+  ],
 ];
 
 /** Finds periods such as "7일 이내" and "D+5". The value is the number of days. */
 export function findOffsets(text: string): Token<number>[] {
   return findTokens(text, OFFSET_RULES);
+}
+
+const EXTENSION_RULES: TokenRule<number>[] = [
+  [
+    new RegExp(
+      `(?<!(?:면|최대) .{0,10})${DURATION} ?(?:더 (?:드[릴립려]|줌|받)|연장 ?(?:받|해 ?[드줌줬]|[합됐됨]|되었)|(?:늦춰|미뤄|늘려) ?[드줌줬])`,
+    ),
+    countDays,
+  ],
+  [
+    new RegExp(
+      String.raw`\b(?:push|extend)\w* (?:\w+ ){0,4}by (?:exactly )?${DURATION}`,
+      'i',
+    ),
+    countDays,
+  ],
+  [/\ban extra week\b/i, () => UNIT_DAYS.week],
+];
+
+/** Finds granted extensions such as "일주일 연장해 드려요". The value is the number of days. */
+export function findExtensions(text: string): Token<number>[] {
+  return findTokens(text, EXTENSION_RULES);
 }

@@ -6,6 +6,8 @@ import {parseWithChrono} from './parseWithChrono';
 
 // Businesses take visits from about 09:00, so an unqualified "7시" is in the evening.
 const FIRST_MORNING_HOUR = 9;
+const HOUR_WORDS =
+  'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
 function formatTime(hour: number, minute: number): LocalTime | null {
   return hour < 24 && minute < 60
@@ -31,11 +33,23 @@ const TIME_RULES: TokenRule<LocalTime>[] = [
     /(?:(?:오전|오후|저녁) ?)?(?<![\d:])(\d\d?) ?[~-] ?\d\d?시(?!간)/,
     ([text, hour]) => formatTime(inferHour(Number(hour), text), 0),
   ],
+  [
+    new RegExp(String.raw`\bat half past (${HOUR_WORDS.join('|')})\b`, 'i'),
+    ([text, word]) =>
+      formatTime(
+        inferHour(HOUR_WORDS.indexOf(word.toLowerCase()) + 1, text),
+        30,
+      ),
+  ],
   [/정오/, () => '12:00'],
 ];
 
 function readChronoTime({start, text}: ParsedResult): LocalTime | null {
-  if (!/시|\d ?[ap]\.?m|\bnoon|^ ?at \d\d?$/i.test(text)) {
+  if (
+    !/시|\d ?[ap]\.?m|\bnoon|\d in the (?:morning|afternoon|evening)|^ ?at \d\d?$/i.test(
+      text,
+    )
+  ) {
     return null;
   }
   const hour = Number(start.get('hour'));

@@ -34,13 +34,18 @@ export const AMOUNT_LABELS = {
 
 export type AmountLabel = keyof typeof AMOUNT_LABELS;
 
+export const FEE_LABEL_PATTERN = joinPatterns(
+  AMOUNT_LABELS.articleFee,
+  AMOUNT_LABELS.sponsorFee,
+);
+
 /** Text right after an amount that is handed to the reader. */
 export const PAYING_VERB_PATTERN =
   /^(?:[은는을를도] | )?(?:(?:별도|따로|추가|함께|같이|얹어|현금으)로? )?(?:드[려리릴립]|지급|지원|입금|정산|송금|챙겨|보내)/;
 
 /** A clause about money that the reader pays. */
 export const READER_PAYS_PATTERN =
-  /청구|(?:본인|개인|직접|자) ?부담|부담하셔|내[셔시]|별도(?:입니다|예요|$)|발생|차감|\b(?:charged|at your own)\b/i;
+  /청구|부과|변상|배상|(?:본인|개인|직접|자) ?부담|부담하셔|내[셔시]|별도(?:입니다|예요|$)|발생|차감|\b(?:charged|waived|at your own)\b/i;
 
 export const WITHHOLDING_PATTERN =
   /3\.3 ?(?:%|프로)|원천 ?(?:징수|세)|세전|\bwithh[oe]ld/i;
@@ -70,3 +75,7 @@ export const PRICE_INTRODUCTION_PATTERN = /\($|^(?:is|are|at|for)$/;
 /** Matches " for parking" and not " for the post". */
 export const EXPENSE_AFTER_PATTERN =
   /^ (?:for|towards?) (?!the |an? |one |two )/;
+
+/** Text after the amount on which a negotiation ends: "14만원으로 승인 났어요". */
+export const AGREED_AMOUNT_AFTER_PATTERN =
+  /^(?:으?로|에) (?:최종 )?(?:[가갑갈]|맞[춰추췄]|승인|진행|확정|[하할])|^ it is\b/;

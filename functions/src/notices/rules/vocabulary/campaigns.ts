@@ -13,7 +13,7 @@ export const SITE_NAME_PATTERN = new RegExp(
 export const ARTICLE_PATTERN = joinPatterns(
   /기자단|보도 ?자료|원고 ?(?:배포|배정|게재|발행|제공)|(?:완성된|첨부한|준비된|이번|드린|드리는) 원고(?![료비])|원고[는를가도랑와]? ?(?:사진 )?(?:다 |모두 |저희가 )?(?:있|드[리릴려립]|보내|전달|준비|나와)/,
   /(?:글|사진|이미지|문구)[과와랑] (?:글|사진|이미지|문구|원고)[은는을를] (?:저희|모두|다 |드|제공|보내|전달)|복붙|그대로 (?:올[리려]|게[재시]|발행|붙여)/,
-  /\b(?:paste|text and (?:images|photos)|we've written|copy(?:'s| is) (?:done|ready|attached)|press release|advertorial|guest post|pre-?written|ready-made|placement|(?<!blog )article|(?:finished|supplied|attached) (?:copy|post|text))\b/,
+  /\b(?:paste|text and (?:images|photos)|we've written|copy(?:'s| is) (?:done|ready|attached)|press release|advertorials?|guest posts?|(?:pre-?|fully )written|ready-made|placement|(?<!blog )articles?|(?:finished|supplied|attached) (?:copy|post|text))\b/,
 );
 
 export const EXPERIENCE_PATTERN = joinPatterns(
@@ -30,12 +30,6 @@ export const CAMPAIGN_TYPE_PATTERN = joinPatterns(
   ARTICLE_PATTERN,
   EXPERIENCE_PATTERN,
   SPONSORSHIP_PATTERN,
-);
-
-/** Unlike "초대" and "gift", these words do not occur in private messages. */
-export const TRADE_TERM_PATTERN = joinPatterns(
-  EXPERIENCE_PATTERN,
-  /기자단|보도 ?자료|협찬|캠페인|원고료|\b(?:sponsor\w*|campaign|collab\w*)\b/,
 );
 
 export const SELECTION_PATTERN = joinPatterns(

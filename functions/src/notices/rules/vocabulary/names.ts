@@ -14,17 +14,17 @@ const GENERIC_NOUNS = toAlternation(`
   체험단 기자단 협찬 협업 캠페인 서포터즈 리뷰어 인플루언서 크리에이터 블로거 회원 고객 작가 신부 신랑 예신 예비
   사람 언니 오빠 누나 엄마 아빠 동생 친구 남편 아내 짝꿍 예랑
   블로그 인스타그램 인스타 릴스 피드 스토리 유튜브 쇼츠 클립 틱톡 스레드 네이버 영수증 구매평 스마트스토어 자사몰 쿠팡 카카오톡 알림톡
-  리뷰 후기 포스팅 콘텐츠 게시물 영상 글 원고 원고료 고료 협찬비 광고비 초안 보도자료 가이드라인 가이드 미션 키워드
+  리뷰 후기 포스팅 콘텐츠 게시물 영상 글 원고 원고료 원고비 고료 협찬비 광고비 초안 보도자료 가이드라인 가이드 미션 키워드
   방문 배송 구매 재택 체험 예약 발송 출고 수령 등록 작성 제출 업로드 발행 게재 게시 배포 배정 진행 촬영 숙박 상담 시식
   응모 지원 참여 접수 확인 입력 임박 현재 현황 단계 대기 명단 배송지
   선정 당첨 발표 결과 모집 신청 확정 완료 변경 정정 수정 연장 취소 안내 알림 공지 소식 요청 의뢰 제안 문의 전달 정리 축하 감사 초대 초청 홍보 알리기
   마감 기한 기간 일정 날짜 일시 시간 장소 위치 주소 채널 매체 유형 구분 상태 번호 정보 상세 내역 내용 조건 사항 제공 혜택 검색 커뮤니티 마이페이지 홈
   브랜드 업체 매장 제품 상품 광고주 대행사 주최자 쇼핑몰 회사 가게 전문 신상 신제품 신메뉴 관련 최종 필수 메모 대화 도착 주제
-  가격 개당 베스트 형태 결제 금액 오타 다행 부담 입장 주차 지정일 희망일 공유 비용 유의 개봉기 사용기 사진 배정표 에이전시 타임라인 브리핑 메일 문자 발신 전용
+  가격 정가 정산 개당 베스트 형태 결제 금액 오타 다행 부담 입장 주차 지정일 희망일 공유 비용 유의 개봉 언박싱 레시피 희망 승인 개봉기 사용기 사진 배정표 에이전시 타임라인 브리핑 메일 문자 발신 전용
   오전 오후 저녁 점심 이번 지난 지난번 저번 다음 당일 하루 연말 행사 아까 건 형 명 일 자 중 님 분 주 달 곳 개 거 것 군데 번째 하나`);
 
 const FUNCTION_WORDS = toAlternation(`
-  네 넵 예 아 앗 오 저 나 내 제 저희 우리 여기 이 그 또 및 외 등 첫 한 두 세 둘 총 각 더 꼭 잘 안 다 새 새로 연 된 온 할 갈 감 함 됨 나온 밀린 작은 다른 모든 모두
+  네 넵 예 아니 아니요 아뇨 아 앗 오 저 나 내 제 저희 우리 여기 이 그 또 및 외 등 첫 한 두 세 둘 총 각 더 꼭 잘 안 다 새 새로 연 된 온 할 갈 감 함 됨 나온 밀린 작은 다른 모든 모두
   아침 언제 어디 뭐 무슨 어느 어떤 몇 위 아래 이상 이하 받은 보낸 쓴 가서 와서
   그리고 그럼 혹시 먼저 다시 직접 아직 이미 바로 너무 정말 역시 같은 나의 좋은 위한 대한 여보 자기 자기야 그거 이거 이건 그건 여긴 이쪽은 때 쪽 게 데 수 본 셋 전부 제가 헉 근데 다들 요즘 이렇게 그대로 됐어 맞아 있어 했어 문을 후 전 뒤 후에 전에 뒤에 내가 대신 때문 대로`);
 
@@ -37,7 +37,7 @@ export const NON_NAME_WORD_PATTERN = joinPatterns(
     `^(?:${FUNCTION_WORDS}|${PARTICLES}|${SITE_NAME_PATTERN.source})$`,
   ),
   // Verb and adjective endings.
-  /(?:니다|니까|[어아에예해세게네고려돼나까구데지]요|[는던죠께]|[하되으주오가리드]신|[하되]실|[해어아라셔와돼려]서|[는인]데|[하되으시]면|[하이되]며|[하되시리이]고|드[린릴]|[보하으]러|지만|으로|부터|까지|님|대행사|대리|[팀실과]장|주임|..팀|사무국|를|(?<=..)(?<![마노가고])을)$/,
+  /(?:니다|니까|[어아에예해세게네고려돼나까구데지]요|[는던죠께]|[하되으주오가리드보]신|[하되]실|[해어아라셔와돼려]서|[는인]데|[하되으시]면|[하이되]며|[하되시리이]고|드[린릴]|[보하으]러|지만|으로|부터|까지|님|대행사|대리|[팀실과]장|주임|..팀|사무국|를|(?<=..)(?<![마노가고])을)$/,
   /^[가-힣]{2}[한된할](?<=(?:단장|준비|오픈|첨부|위치|신청|선정|당첨|확정|출시|진행|안내|예약|요청|완성|방문|발표|배정).)$/,
   /^[\d.,]+(?:건|편|회|명|개|월|년|일|인|차)?$|^[ㄱ-ㅣ]+$/,
 );
@@ -54,7 +54,7 @@ export const COMMON_ENGLISH_WORDS = new Set(
   agency applications article booking bookings brand brief campaign channel collab collaboration compensation confirmation
   confirmed congrats congratulations content creator creators date deadline deliverables details draft due fee gift gifted
   guest invitation invite marketing media note offer paid partnership partnerships payment platform post pr press product
-  delivered dispatch provided publish shipped reminder review reviewer reviewers selected sponsored sponsorship status subject team timeline update visit
+  type submit ships drawn item qty total delivered dispatch provided publish shipped reminder review reviewer reviewers selected sponsored sponsorship status subject team timeline update visit
   blog ig instagram naver reel reels short shorts sns story stories threads tiktok youtube am pm dm krw kst url vat web x d
   january february march april june july august september october november december jan feb mar apr jun jul aug sep oct nov dec`.split(
     /\s+/,
@@ -151,7 +151,7 @@ const BUSINESS_TYPES = toAlternation(`
 
 const CATEGORIES = toAlternation(`
   맛집 뷰티 여행 숙소 화장품 웨딩 신혼 예물 예복 스냅 부케 반지 청첩장 메이크업 혼수 살림 가전 댄스 팝업 스토어
-  예비부부 신혼부부 결준 답례품 육아맘 육아 주부 대학생 직장인 반려동물 반려견 강아지 고양이 간식 스킨케어 생활 리빙 주방 용품 패션 디지털 건강 디저트
+  결혼 준비 예비부부 신혼부부 결준 답례품 육아맘 육아 주부 대학생 직장인 반려동물 반려견 강아지 고양이 간식 스킨케어 생활 리빙 주방 용품 패션 디지털 건강 디저트
   봄 여름 가을 겨울 시즌 맞이 신년 새해 설 추석 선물 세트 주말 평일 무료 오픈 기념 할인 이벤트 시식회 투어
   프리미엄 숏폼 도서 서평 원데이 클래스 관람 관리 프로필 새학기 퍼스널컬러 운세 리허설`);
 

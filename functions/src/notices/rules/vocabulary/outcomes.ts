@@ -1,17 +1,7 @@
 import {joinPatterns} from '../textSpans';
 import {REVIEW_PERIOD_PATTERN} from './campaigns';
-
-/** One type of evidence. It counts once, and a negative `score` is counter-evidence. */
-interface Signal {
-  pattern: RegExp;
-  score: number;
-}
-
-export type SignalTable = Record<string, Signal>;
-
-function createSignal(score: number, ...patterns: RegExp[]): Signal {
-  return {pattern: joinPatterns(...patterns), score};
-}
+import {createSignal} from './signals';
+import type {SignalTable} from './signals';
 
 /** One strong signal reaches this score, and a decisive one does so despite weak counter-evidence. */
 export const MIN_SIGNAL_SCORE = 3;
@@ -22,13 +12,13 @@ const DECISIVE = 4;
 
 /** Overrides both signal tables. */
 export const ADDRESSED_SELECTION_PATTERN = joinPatterns(
-  /(?<!미|다른 \S{1,6} )(?:(?:선정|당첨)(?:되셨|되었|됐|됨| 완료)|뽑히셨)(?!던|으나|지만|는데)|(?:선정|당첨)을? 축하/,
-  /\byou(?:'ve| have|'re| were| are)(?: been)? (?:selected|picked|chosen|accepted)|\byou're in\b/,
+  /(?<!미|다른 \S{1,6} )(?:(?:선정|당첨)(?:되셨|되었|됐|됨| 완료)|뽑히셨)(?!던|으나|지만|는데)|(?:선정|당첨)을? 축하|^\[?추가 선정|체험단(?:으로 확정|(?:만| 하나) 됐)/,
+  /\byou(?:'ve| have|'re| were| are)(?: been)? (?:selected|picked|chosen|accepted)|\byou're (?:in|off the wait-? ?list)\b/,
 );
 
 /** A rule about what may happen, as opposed to what has happened. */
 export const CONDITION_PATTERN = joinPatterns(
-  /[으하되시다지기리나]면 |경우|(?<![다역혹드일스])시[ ,에]|수 있(?:습|어|으)|양도|불이익|(?:선정|탈락|당첨)자|분들?(?:께는|에게는|은) /,
+  /[으하되시다지기리나]면 |경우|(?<![다역혹드일스])시[ ,에]|수 있(?:습|어요|으)|양도|불이익|(?:선정|탈락|당첨)자|분들?(?:께는|에게는|은) /,
   /\b(?:if|unless|otherwise|in case)\b/,
 );
 
@@ -50,19 +40,19 @@ const WORK_SIGNALS: SignalTable = {
 export const REJECTION_SIGNALS: SignalTable = {
   notSelected: createSignal(
     DECISIVE,
-    /(?:선정|당첨|선발)(?:되지|되시지|하지|해 ?드리지) (?:않|못)|(?:모시지|함께하지|뽑히지) 못|(?<![이가] |(?:컨펌|승인|허락).{0,8})떨어[졌짐]|(?:대상|명단)에서 제외되[셨었]|명단에는? (?:없|포함되지)/,
+    /(?:선정|당첨|선발)(?:되지|되시지|하지|해 ?드리지) (?:않|못)|(?:모시지|함께하지|뽑히지) 못|(?<![이가] |(?:컨펌|승인|허락).{0,8})떨어[졌짐]|(?:대상|명단)에서 제외(?:되[셨었]|하였)|명단에는? (?:\S+이 )?(?:없|포함되지)|선정 없이/,
     /다른 \S{1,8} (?:기회가 )?(?:돌아갔|함께하게|진행하게|선정[되됐])|다음 기회에/,
     /(?:미선정|미당첨|탈락|낙첨|불합격)(?:되|하셨|했|이[에지라]|입니| 안내| 처리)|(?:결과|상태|여부)[ :|\t]+(?:미선정|미당첨|탈락)|\[(?:미선정|탈락)\]/,
-    /(?:\bnot|n't) (?:been )?(?:selected|chosen|picked|successful|among|on the list|make the (?:cut|list))\b|\b(?:unsuccessful|(?:went|gone|go|work) (?:with|to) other)\b/,
+    /(?:\bnot|(?<!have|has)n't|n't been|not been) (?:selected|chosen|picked|successful|among|on the list|make the (?:cut|list))\b|\b(?:unsuccessful|(?:went|gone|go|work) (?:with|to) other)\b/,
   ),
   cancelled: createSignal(
     DECISIVE,
-    /(?:체험단|기자단|캠페인|협찬|협업|선정|진행)(?: ?건)?[이가은는을를]? ?(?:\S{1,6}(?<![은는이가]) ){0,2}(?:취소|중단|무산|철회|보류)(?:되었|됐|됨|하게|하기로)|없던 일|진행(?:하지 않기로|이 어렵[습게겠])/,
+    /(?:체험단|기자단|캠페인|협찬|협업|선정|진행)(?: ?건)?[이가은는을를]? ?(?:\S{1,6}(?<![은는이가]) ){0,2}(?:취소|중단|무산|철회|보류)(?:되었|됐|됨|하게|하기로)|^\[?(?:캠페인|체험단|기자단|협찬) ?취소 안내|없던 일|진행하지 않기로/,
     /\b(?:(?:campaign|collab\w*|sponsorship|partnership)\b[^.\n]{0,40} (?:cancell?ed|on hold)|called off|(?:won't|not) be (?:moving|going) (?:forward|ahead))/,
   ),
   pending: createSignal(
     DECISIVE,
-    /(?:신청|지원|응모)서?[이가]? ?(?:정상(?:적으로)? )?(?:접수|완료)(?:되었|됐)|(?:예비|대기) ?(?:\d{1,2}(?:번|순위)|명단|순번|번호|후보)/,
+    /(?:신청|지원|응모)서?[이가]? ?(?:정상(?:적으로)? )?(?:접수|완료)(?:되었|됐)|(?<!현재 |출고 )(?:예비|대기) ?(?:\d{1,2}(?:번|순위)|명단|순번|번호|후보)/,
     /\b(?:wait-? ?list\w*|received your application|application (?:was |has been )?received)\b/,
   ),
   finished: createSignal(
@@ -83,7 +73,7 @@ export const REJECTION_SIGNALS: SignalTable = {
   negatedOutcome: createSignal(
     MODERATE,
     /(?<!아직.{0,20})지 (?:않았|않으셨|못했|못하[게였셨])|수 없(?:었|게 되)|어렵게 되/,
-    /\b(?:can't|cannot|couldn't|unable to) (?:\w+ )?(?:you|everyone)\b/,
+    /\b(?:can't|cannot|couldn't|(?:un|weren't |aren't )able to) (?:\w+ )?(?:you|everyone)\b/,
   ),
   otherApplicants: createSignal(
     WEAK,
@@ -108,7 +98,7 @@ export const ADVERTISEMENT_SIGNALS: SignalTable = {
   optOut: createSignal(STRONG, /수신 ?거부|\bunsubscribe\b/),
   callToApply: createSignal(
     STRONG,
-    /(?:지금|어서|서둘러) (?:바로 )?(?:신청|지원|응모|가입)|(?<!(?:연장|취소|출금|변경)[을를]? ?)(?:신청|지원|응모|도전)(?:하세요|해 ?보세요)|(?:댓글|링크|폼)(?:로|으로|에서) (?:신청|지원)|(?:신청|지원)하러|많은 (?:신청|지원)/,
+    /(?:지금|어서|서둘러) (?:바로 )?(?:신청|지원|응모|가입)|(?<!(?:연장|취소|출금|변경)[을를]? ?)(?:신청|지원|응모|도전)(?:하세요|해 ?보세요)|(?:댓글|링크|폼)(?:로|으로|에서) (?:신청|지원)(?!하신|해 ?주신)|(?:신청|지원)하러|많은 (?:신청|지원)/,
     /\b(?:sign up|apply|enter) (?:today|now|here)\b|\b(?:link|tap|click) to apply\b/,
   ),
   prizeDraw: createSignal(
@@ -129,17 +119,3 @@ export const ADVERTISEMENT_SIGNALS: SignalTable = {
   reviewPeriod: createSignal(-WEAK, REVIEW_PERIOD_PATTERN),
   ...WORK_SIGNALS,
 };
-
-/** Marks a message about an application or a finished campaign, when it also has no posting date. */
-export const NO_WORK_PATTERN = joinPatterns(
-  REJECTION_SIGNALS.regret.pattern,
-  /모집 ?(?:중|합니다|해요)|신청(?:할|해 ?보|하는지)|선정되시면|(?:신청|지급|정산|입금|출금|등록|검수|승인)[이가]? ?완료/,
-  /\b(?:has been|was) paid\b/,
-);
-
-/** Topics that share words with campaigns: coursework, a site's announcements and talk about blogging. */
-export const OTHER_TOPIC_PATTERN = joinPatterns(
-  /논문|(?<![가-힣])과제|팀플|코드 ?리뷰|\b(?:self|code|peer|performance)[ -]review/,
-  /약관|서버 ?점검|출금|원천징수 ?영수증|소득세 ?신고|자주 묻는/,
-  /방문자(?! ?(?:리뷰|후기))|애드포스트|다들 |\bomg\b/,
-);

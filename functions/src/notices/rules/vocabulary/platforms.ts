@@ -20,6 +20,7 @@ export const PLATFORM_TERMS: Vocabulary<string> = {
     /구매 ?(?:평|후기|리뷰)|상품평|(?:쿠팡|스토어|자사몰|쇼핑몰|올리브영|화해) ?(?:포토 ?)?(?:리뷰|후기)/,
   '카페 후기':
     /(?:맘|웨딩|네이버|다이렉트|결혼 ?준비) ?카페|카페 ?(?:후기|글|게시글)/,
+  '온라인 서점': /(?:온라인|인터넷) ?서점/,
   오늘의집: /오늘의 ?집/,
   페이스북: /페이스북|페북/,
   Facebook: /\bfacebook\b/i,
@@ -28,7 +29,7 @@ export const PLATFORM_TERMS: Vocabulary<string> = {
 
 /** A clause that names a platform without asking for a post on it. */
 export const UNREQUESTED_PLATFORM_PATTERN = joinPatterns(
-  /안 ?(?:하|올리|쓰)셔도|필요 ?(?:없|하지 않)|대체 ?불가|인정되지|(?:올리|오|하|쓰)지 ?마|선택 ?사항|필수 ?(?:아님|는 아)|가산점|있으시면/,
+  /안 ?(?:하|올리|쓰)셔도|지 않으셔도|필요 ?(?:없(?!이)|하지 않)|대체 ?불가|인정되지|(?:올리|오|하|쓰)지 ?마|선택 ?사항|필수 ?(?:아님|는 아)|가산점|있으시면/,
   /잘 ?보고|봤|보고 (?:연락|반해|디엠|DM|제안)|보다가|예뻐서|좋아서|인상 ?깊|팔로우|공식 ?(?:계정|인스타|블로그)/,
   /\b(?:do not|don't|no need|not required|optional|follow us|handle|(?:loved?|enjoyed|saw|found|came across) your)\b/,
 );

@@ -3,13 +3,13 @@ import type {Mention} from '../mentions/findMentions';
 import {findTerms, hasHangul} from '../textSpans';
 import {DATE_EXCLUSION_PATTERN, DATE_LABELS} from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
-import {selectDate, toStatedDate} from './assignDateRoles';
-import type {AssignedDate} from './assignDateRoles';
+import {selectDate, toStatedDate} from '../fields/assignDateRoles';
+import type {AssignedDate} from '../fields/assignDateRoles';
 
 const KOREAN_BASE_PATTERN =
   /[^\s:(,]{1,10}(?: 완료일?| 받(?:으신|은))?(?: ?(?:이?후|뒤|날(?:로?부터)?|기준|로?부터|고|서|일)[,로]?){1,2} ?\+?$|[^\s:(,]{1,10} ?$/;
 const ENGLISH_BASE_PATTERN =
-  /^ (?:of|after|from) (?:(?:your|the|it|you) )?[\w-]+/i;
+  /^ (?:of|after|from) (?:(?:your|the|that|each|it|you) )?[\w-]+/i;
 const POSTING_LABELS: DateLabel[] = ['content', 'publish', 'deadline'];
 
 interface OffsetBase {

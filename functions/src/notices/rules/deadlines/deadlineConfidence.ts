@@ -1,17 +1,14 @@
 import {isCalendarDay} from '../mentions/findDays';
+import {REVIEW_PERIOD_PATTERN} from '../vocabulary/campaigns';
+import {POST_PATTERN} from '../vocabulary/dates';
+import type {AssignedDate} from '../fields/assignDateRoles';
+import {findNames} from '../fields/findNames';
 import {
-  CAMPAIGN_TYPE_PATTERN,
-  REVIEW_PERIOD_PATTERN,
-} from '../vocabulary/campaigns';
-import {
-  POST_PATTERN,
-  POST_TOPIC_PATTERN,
-  REQUEST_PREDICATE_PATTERN,
-} from '../vocabulary/dates';
-import type {AssignedDate} from './assignDateRoles';
-import {findNames} from './findNames';
-import {getClause, isLimit, isStatedAsDeadline} from './getLabelledRole';
-import {findPlatformNames} from './readPlatforms';
+  getClause,
+  isLimit,
+  isStatedAsDeadline,
+} from '../fields/getLabelledRole';
+import {findPlatformNames} from '../fields/readPlatforms';
 
 /** How clearly a phrase states the review deadline, in ascending order. */
 export const CONFIDENCE = {
@@ -37,20 +34,6 @@ const MAX_MONTH_DISTANCE = 1;
 
 function getTextUpToLabel({sentence, end, label}: AssignedDate): string {
   return sentence.text.slice(end, label?.start ?? end);
-}
-
-/** True for "11월 말까지 주말이 다 찼어요": no label, and a clause about something else. */
-export function hasOtherPredicate(date: AssignedDate): boolean {
-  const predicate = date.clauseAfter.replace(/^\S*/, '');
-  return (
-    !date.isLabelled &&
-    !date.isRevision &&
-    !date.hasNextInClause &&
-    !POST_TOPIC_PATTERN.test(date.before) &&
-    findNames(predicate).length > 0 &&
-    !REQUEST_PREDICATE_PATTERN.test(predicate) &&
-    !CAMPAIGN_TYPE_PATTERN.test(predicate)
-  );
 }
 
 function hasOtherSubject(date: AssignedDate): boolean {
