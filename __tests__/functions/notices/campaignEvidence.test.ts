@@ -43,6 +43,10 @@ test.each(
     'a note that names no kind and no platform': '들녘화로 후기 5/20까지',
     'a selection from the waiting list':
       '[추가 선정] 예비 2번이셨는데 자리가 났어요\n들녘화로 체험단 블로그 5/20까지',
+    'a request below a rejection':
+      '아쉽지만 1지망에는 선정되지 않았습니다.\n대신 솔솔 핸드크림을 협찬해 드리니 블로그 후기는 5/20까지 부탁드립니다.',
+    'a payback campaign':
+      '고소미 누룽지 결제 완료, 페이백 건\n쿠팡 후기 5/20까지',
     'an offer with small talk':
       '요즘 날이 덥네요. 솔솔 핸드크림 협찬 블로그 후기는 5/20까지 부탁드려요.',
     'an offer that expresses regret':

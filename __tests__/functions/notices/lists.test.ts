@@ -107,6 +107,17 @@ test('reads posts with their own descriptions as one campaign', async () => {
   expect(drafts).toMatchObject([{reviewDeadline: '2027-05-13'}]);
 });
 
+test('omits the topic particle from the title of an entry', async () => {
+  const drafts = await readDrafts(
+    '모래알 카페는 블로그 5/10까지, 들꽃 공방은 인스타 5/13까지',
+  );
+
+  expect(drafts.map(draft => draft.title)).toEqual([
+    '모래알 카페',
+    '들꽃 공방',
+  ]);
+});
+
 test('reads a table of platforms as one campaign', async () => {
   const drafts = await readDrafts(
     '냥그릇 급식기 체험단\n미션\t분량\t제출 기한\n인스타그램\t사진 4장\t5월 10일\n블로그\t1,500자\t5월 13일',

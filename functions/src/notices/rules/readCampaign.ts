@@ -4,18 +4,10 @@ import type {
   StatedDeadline,
   StatedTarget,
 } from '../noticeExtractor';
-import {isAboutPost} from './deadlines/deadlineSubject';
 import {asksForPost, readDeadlines} from './deadlines/readDeadlines';
-import {
-  assignDateRoles,
-  hasTime,
-  isLabelledPostingDate,
-  readDate,
-  selectDate,
-  toStatedDate,
-} from './fields/assignDateRoles';
+import {readDate, selectDate, toStatedDate} from './fields/assignDateRoles';
 import type {AssignedDate} from './fields/assignDateRoles';
-import {isStatedAsDeadline} from './fields/getLabelledRole';
+import {readCampaignDates} from './fields/readCampaignDates';
 import {readDetails} from './fields/readDetails';
 import {readKind} from './fields/readKind';
 import {readMoney} from './fields/readMoney';
@@ -66,27 +58,6 @@ function acceptsBareVisit(
   );
 }
 
-/** A supplied article has no visit, so its last unexplained date is the day of publication. */
-function reassignArticleDates(assignedDates: AssignedDate[]): AssignedDate[] {
-  const dates = assignedDates.map((date): AssignedDate =>
-    date.role === 'deadline' && !isStatedAsDeadline(date)
-      ? {...date, role: 'publish'}
-      : date,
-  );
-  const hasPostingDate = dates.some(
-    ({role}) => role === 'publish' || role === 'deadline',
-  );
-  const unexplainedDates = dates.filter(
-    date => date.role === 'visit' && !date.isLabelled,
-  );
-  const publishDate = hasPostingDate ? null : unexplainedDates.at(-1);
-  return dates.map(date =>
-    date.role === 'visit' && !date.isLabelled
-      ? {...date, role: date === publishDate ? 'publish' : 'unrelated'}
-      : date,
-  );
-}
-
 /** For a text that names no kind: a direct offer is a sponsorship. */
 function inferKind(
   sentences: ParsedSentence[],
@@ -104,18 +75,6 @@ function inferKind(
     : 'experience';
 }
 
-/** Under a heading such as "마감 순", a date with no label and no time is the deadline. */
-function reassignListedDeadline(dates: AssignedDate[]): AssignedDate[] {
-  const bareDate = dates.some(isLabelledPostingDate)
-    ? null
-    : dates.find(
-        date => date.role === 'visit' && !date.isLabelled && !hasTime(date),
-      );
-  return dates.map(date =>
-    date === bareDate ? {...date, role: 'deadline', isLabelled: true} : date,
-  );
-}
-
 /** Reads `sentences` as one campaign. */
 export function readCampaign(
   sentences: ParsedSentence[],
@@ -125,15 +84,11 @@ export function readCampaign(
   const title =
     readTitle(sentences)?.name ??
     (hasHangul(prose) ? '새 캠페인' : 'New campaign');
-  const assignedDates = assignDateRoles(sentences).filter(
-    date => date.role !== 'deadline' || isAboutPost(date, title),
-  );
-  const isArticle = (readKind(prose, false) ?? sharedKind) === 'articlePublish';
-  const dates = isArticle
-    ? reassignArticleDates(assignedDates)
-    : listsDeadlines
-      ? reassignListedDeadline(assignedDates)
-      : assignedDates;
+  const dates = readCampaignDates(sentences, {
+    title,
+    isArticle: (readKind(prose, false) ?? sharedKind) === 'articlePublish',
+    isInDeadlineList: listsDeadlines,
+  });
   const statedVisit = selectVisit(dates, {acceptsBareDate: false});
   const hasVisit = statedVisit !== null;
   const kind =

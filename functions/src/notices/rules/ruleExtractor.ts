@@ -10,7 +10,7 @@ import {readCampaign} from './readCampaign';
 
 async function extractCampaigns(text: string): Promise<StatedCampaign[]> {
   const sentences = splitSentences(readLines(text)).map(findMentions);
-  if (isAdvertisement(text)) {
+  if (isAdvertisement(text, sentences)) {
     return [];
   }
   const campaigns =

@@ -1,6 +1,7 @@
 import type {AssignedDate} from '../fields/assignDateRoles';
-import {getClause, isCasualDay} from '../fields/getLabelledRole';
+import {getClause} from '../fields/getLabelledRole';
 import {findPlatformNames} from '../fields/readPlatforms';
+import {isCasualDay} from '../mentions/findDays';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
 import {
   ACCEPTANCE_PATTERN,

@@ -15,7 +15,7 @@ import {
 } from '../vocabulary/dates';
 import {scoreSignals} from '../vocabulary/signals';
 import {ASSIGNMENT_SIGNALS, OTHER_TOPIC_SIGNALS} from '../vocabulary/topics';
-import {getOpening} from './outcomes';
+import {getMainStatement} from './outcomes';
 import {hasPostingDate} from './postingDates';
 
 const MIN_CAMPAIGN_SCORE = 5;
@@ -82,6 +82,6 @@ export function isCampaign(
   const totalScore =
     scoreFields(campaign, sentences) +
     scoreSignals(labelledProse, ASSIGNMENT_SIGNALS) +
-    scoreSignals(getOpening(sentences), OTHER_TOPIC_SIGNALS);
+    scoreSignals(getMainStatement(sentences), OTHER_TOPIC_SIGNALS);
   return totalScore >= MIN_CAMPAIGN_SCORE;
 }

@@ -1,29 +1,48 @@
-import {joinProse} from '../mentions/findMentions';
+import {findPlatformNames} from '../fields/readPlatforms';
+import {hasSchedule, joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {
   ADDRESSED_SELECTION_PATTERN,
   ADVERTISEMENT_SIGNALS,
   CONDITION_PATTERN,
+  DIRECT_REQUEST_PATTERN,
   MIN_SIGNAL_SCORE,
   REJECTION_SIGNALS,
 } from '../vocabulary/outcomes';
 import {scoreSignals} from '../vocabulary/signals';
 
-const OPENING_LENGTH = 400;
+const MAIN_STATEMENT_LENGTH = 400;
 
-/** A text states its purpose in the opening. Terms and footers follow. */
-export function getOpening(sentences: ParsedSentence[]): string {
+/** True for "블로그 후기는 5/19까지 부탁드립니다". */
+function requestsPost(sentence: ParsedSentence): boolean {
+  return (
+    hasSchedule(sentence) &&
+    findPlatformNames(sentence.prose).length > 0 &&
+    DIRECT_REQUEST_PATTERN.test(sentence.prose)
+  );
+}
+
+/**
+ * Returns the part of a text that states its purpose: the opening, before terms and footers.
+ * A request for a post starts it anew, as bad news above the request concerns something else.
+ */
+export function getMainStatement(sentences: ParsedSentence[]): string {
   return sentences
+    .slice(Math.max(sentences.findIndex(requestsPost), 0))
     .map(({text}) => text)
     .join('\n')
-    .slice(0, OPENING_LENGTH);
+    .slice(0, MAIN_STATEMENT_LENGTH);
 }
 
 /** A selection notice from a campaign site may carry the same footer as its advertisements. */
-export function isAdvertisement(text: string): boolean {
+export function isAdvertisement(
+  text: string,
+  sentences: ParsedSentence[],
+): boolean {
   return (
     scoreSignals(text, ADVERTISEMENT_SIGNALS) >= MIN_SIGNAL_SCORE &&
-    !ADDRESSED_SELECTION_PATTERN.test(text)
+    !ADDRESSED_SELECTION_PATTERN.test(text) &&
+    !sentences.some(requestsPost)
   );
 }
 
@@ -33,7 +52,7 @@ export function isRejection(sentences: ParsedSentence[]): boolean {
     ({prose}) => !CONDITION_PATTERN.test(prose),
   );
   return (
-    scoreSignals(getOpening(statements), REJECTION_SIGNALS) >=
+    scoreSignals(getMainStatement(statements), REJECTION_SIGNALS) >=
       MIN_SIGNAL_SCORE &&
     !ADDRESSED_SELECTION_PATTERN.test(joinProse(sentences))
   );

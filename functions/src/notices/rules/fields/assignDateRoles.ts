@@ -1,6 +1,6 @@
 import {UNSTATED_DATE_PARTS} from '../../noticeExtractor';
 import type {StatedDate} from '../../noticeExtractor';
-import {isCalendarDay} from '../mentions/findDays';
+import {isCalendarDay, isCasualDay} from '../mentions/findDays';
 import type {DateParts} from '../mentions/findDays';
 import {findLabels, quoteWithLabel} from '../mentions/findLabels';
 import type {ParsedSentence} from '../mentions/findMentions';
@@ -17,7 +17,7 @@ import {
   ON_DAY_BEFORE_PATTERN,
 } from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
-import {getLabelledRole, isCasualDay, isLimit} from './getLabelledRole';
+import {getLabelledRole, isLimit} from './getLabelledRole';
 import type {DateRole, LabelledDate} from './getLabelledRole';
 
 export interface AssignedDate extends LabelledDate {
@@ -85,6 +85,11 @@ function inferRole(date: LabelledDate, topic: DateRole | null): DateRole {
   return MIDNIGHT_AFTER_PATTERN.test(date.after) ? 'deadline' : 'visit';
 }
 
+/** True for a date with no label and no time, which is a visit only for lack of another role. */
+export function isBareDate(date: AssignedDate): boolean {
+  return date.role === 'visit' && !date.isLabelled && !hasTime(date);
+}
+
 function isTopic(
   meaning: DateLabel,
 ): meaning is 'visit' | 'deadline' | 'publish' {
@@ -126,9 +131,8 @@ export function assignDateRoles(sentences: ParsedSentence[]): AssignedDate[] {
     for (const date of findLabels(dates, DATE_LABELS, TRAILING_LABELS)) {
       const assignedDate = assignRole(date, assignedDates.at(-1), topic);
       assignedDates.push(assignedDate);
-      const {role, isLabelled} = assignedDate;
-      const isGuess = role === 'visit' && !isLabelled && !hasTime(date);
-      topic = isTopic(role) && !isGuess ? role : topic;
+      const {role} = assignedDate;
+      topic = isTopic(role) && !isBareDate(assignedDate) ? role : topic;
     }
   }
   return assignedDates;

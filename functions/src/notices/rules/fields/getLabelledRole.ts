@@ -1,29 +1,25 @@
 import type {DateValue} from '../mentions/findDates';
-import {isCalendarDay} from '../mentions/findDays';
-import type {DateParts} from '../mentions/findDays';
+import {isCasualDay} from '../mentions/findDays';
 import type {LabelledMention} from '../mentions/findLabels';
 import {findTerms, joinPatterns} from '../textSpans';
 import {FEE_LABEL_PATTERN} from '../vocabulary/amounts';
 import {DELIVERY_PATTERN, EXPERIENCE_PATTERN} from '../vocabulary/campaigns';
 import {
   CHOICE_OF_DAY_PATTERN,
-  DATE_EXCLUSION_PATTERN,
   DATE_LABELS,
   DESCRIPTIVE_CONTENT_AFTER_PATTERN,
   ESTIMATE_PATTERN,
   LIMIT_AFTER_PATTERN,
   LIMIT_BEFORE_PATTERN,
-  MODIFIER_AFTER_PATTERN,
   ON_DAY_AFTER_PATTERN,
   ON_DAY_BEFORE_PATTERN,
   POST_TOPIC_PATTERN,
-  QUOTED_COPY_BEFORE_PATTERN,
   REPORTED_SPEECH_PATTERN,
   STAY_PATTERN,
   SUBJECT_GAP_PATTERN,
-  UNANCHORED_WEEK_PATTERN,
 } from '../vocabulary/dates';
 import type {DateLabel} from '../vocabulary/dates';
+import {isIncidentalDate} from './isIncidentalDate';
 
 export type DateRole = Exclude<DateLabel, 'content' | 'booking'>;
 
@@ -51,60 +47,6 @@ export function isLimit({before, after, value}: LabelledDate): boolean {
     LIMIT_BEFORE_PATTERN.test(before) ||
     LIMIT_AFTER_PATTERN.test(after)
   );
-}
-
-/** "오늘" and a bare weekday are common in prose that schedules nothing. */
-export function isCasualDay(parts: DateParts): boolean {
-  return (
-    !isCalendarDay(parts) &&
-    !('weekOffset' in parts) &&
-    (parts.dayOffset ?? 0) <= 0
-  );
-}
-
-/** True for "월~금", "둘째 주 금요일", the "어제" of a passing remark, "휴가(7/24)" and a date in quoted copy. */
-function namesNoScheduledDay({
-  value,
-  label,
-  clauseBefore,
-  after,
-}: LabelledDate): boolean {
-  const {parts, rangeStart} = value;
-  const isWeekdayRange = rangeStart !== null && isCasualDay(parts);
-  const isUnanchored =
-    (!isCalendarDay(parts) && UNANCHORED_WEEK_PATTERN.test(clauseBefore)) ||
-    /매[월달] $/.test(clauseBefore);
-  const isPastRemark =
-    (parts.dayOffset ?? 0) < 0 &&
-    label?.value !== 'receipt' &&
-    label?.value !== 'visit';
-  const isQuotedCopy = QUOTED_COPY_BEFORE_PATTERN.test(clauseBefore);
-  const isAnnotation =
-    /[가-힣]\($/.test(clauseBefore) &&
-    /^\.?\)/.test(after) &&
-    label?.side === 'after' &&
-    !label.isAdjacent;
-  return (
-    MODIFIER_AFTER_PATTERN.test(after) ||
-    isAnnotation ||
-    isWeekdayRange ||
-    isUnanchored ||
-    isPastRemark ||
-    isQuotedCopy
-  );
-}
-
-function hasExclusion({
-  label,
-  sentence,
-  clauseBefore,
-  clauseAfter,
-}: LabelledDate): boolean {
-  const heading = label?.side === 'heading' ? sentence.heading : '';
-  // A remark in parentheses, or about what follows, concerns another day: "3/9 ~ 3/21 (월요일 휴무)".
-  const textBefore = clauseBefore.split(')').at(-1);
-  const [textAfter] = clauseAfter.split(/[(※*]|(?<!오)후 |뒤 /);
-  return DATE_EXCLUSION_PATTERN.test(`${heading} ${textBefore} ${textAfter}`);
 }
 
 function getLabelAfter({clauseAfter}: LabelledDate): DateLabel | undefined {
@@ -269,7 +211,7 @@ function isStay({value, label, before, clauseAfter}: LabelledDate): boolean {
 
 /** Returns `null` when the words around the date do not decide its role. */
 export function getLabelledRole(date: LabelledDate): DateRole | null {
-  if (namesNoScheduledDay(date) || hasExclusion(date)) {
+  if (isIncidentalDate(date)) {
     return 'unrelated';
   }
   if (isReportedLimit(date)) {

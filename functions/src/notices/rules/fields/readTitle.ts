@@ -67,7 +67,7 @@ function isSentenceCase(
     start === 0 &&
     !hasHangul(value) &&
     !value.includes(' ') &&
-    /^,? [a-z]/.test(prose.slice(end))
+    /^,? (?!is (?:shipping|sending|hosting))[a-z]/.test(prose.slice(end))
   );
 }
 

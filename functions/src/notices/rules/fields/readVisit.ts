@@ -1,5 +1,6 @@
 import type {LocalTime} from '../../../../../lib/Domain/dates';
 import type {StatedDate} from '../../noticeExtractor';
+import {isCasualDay} from '../mentions/findDays';
 import type {DateParts} from '../mentions/findDays';
 import type {Mention, ParsedSentence} from '../mentions/findMentions';
 import {
@@ -16,7 +17,6 @@ import {
   toStatedDate,
 } from './assignDateRoles';
 import type {AssignedDate} from './assignDateRoles';
-import {isCasualDay} from './getLabelledRole';
 
 const MAX_NOTE_SUFFIX_LENGTH = 18;
 const MAX_TIME_DISTANCE_SENTENCES = 3;
@@ -25,7 +25,9 @@ const MAX_TIME_DISTANCE_SENTENCES = 3;
 function scoreVisit(date: AssignedDate): number {
   const {isRevision, isLabelled, before, value} = date;
   const isTimed = hasTime(date);
-  const isPastVisit = isLabelled && (value.parts.dayOffset ?? 0) < 0;
+  const isPastVisit =
+    isLabelled &&
+    ((value.parts.dayOffset ?? 0) < 0 || date.after.includes('주셔서'));
   if (isCasualDay(value.parts) && !isTimed && !isRevision && !isPastVisit) {
     return 0;
   }
@@ -124,7 +126,7 @@ export function selectVisit(
   );
 }
 
-function isVisitTime({
+export function isVisitTime({
   isSuperseded,
   clauseBefore,
   clauseAfter,

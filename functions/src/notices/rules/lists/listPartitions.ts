@@ -2,7 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {MAX_DRAFT_COUNT} from '../../../../../lib/Domain/limits';
 import {
   assignDateRoles,
-  hasTime,
+  isBareDate,
   isLabelledPostingDate,
 } from '../fields/assignDateRoles';
 import {findNames} from '../fields/findNames';
@@ -11,6 +11,7 @@ import {hasSchedule} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {CARD_TAG_LINE_PATTERN} from '../vocabulary/layout';
 import {
+  CONJUNCTION_PATTERN,
   ENTRY_PREFIX_PATTERN,
   ORDINAL_PATTERN,
   SHARED_SENTENCE_PATTERN,
@@ -39,7 +40,7 @@ type StartTest = (sentence: ParsedSentence) => boolean;
 const MAX_CARD_LINE_COUNT = 6;
 
 function startsWithName({prose}: ParsedSentence): boolean {
-  return findNames(prose)[0]?.start === 0;
+  return findNames(prose.replace(CONJUNCTION_PATTERN, ''))[0]?.start === 0;
 }
 
 /** From the most explicit marker to the least. */
@@ -131,9 +132,7 @@ function isListHeading([opening, ...rest]: ParsedSentence[]): boolean {
     hasCampaignType(opening) &&
     opening.offsets.length === 0 &&
     assignDateRoles([opening]).every(
-      date =>
-        date.role === 'unrelated' ||
-        (date.role === 'visit' && !date.isLabelled && !hasTime(date)),
+      date => date.role === 'unrelated' || isBareDate(date),
     )
   );
 }

@@ -4,6 +4,7 @@ import {hasPostingDate, isDeadlineStated} from '../evidence/postingDates';
 import {assignDateRoles, readDate} from '../fields/assignDateRoles';
 import {readKind} from '../fields/readKind';
 import {readTitle} from '../fields/readTitle';
+import {isVisitTime} from '../fields/readVisit';
 import {hasSchedule, joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
 import {readCampaign} from '../readCampaign';
@@ -119,7 +120,8 @@ function readEntryTitle(section: ParsedSentence[]): string | undefined {
         offsets.length > 0,
     )
     .map(sentence => ({...sentence, speaker: null}));
-  return readTitle(ownSentences)?.name;
+  // An entry's name is often the topic of its sentence: "들꽃 공방은".
+  return readTitle(ownSentences)?.name.replace(/(?<=\S\S)[은는]$/, '');
 }
 
 function readEntry(section: ParsedSentence[], context: ListContext): ListEntry {
@@ -139,7 +141,7 @@ function inheritVisitDays(
   let day = sharedDay;
   return entries.map(entry => {
     const {campaign, section} = entry;
-    const [time] = section[0].times;
+    const time = section[0].times.find(isVisitTime);
     day = campaign.visitAt ?? day;
     return day && time && campaign.visitAt === null
       ? {...entry, campaign: {...campaign, visitAt: {...day, time: time.value}}}

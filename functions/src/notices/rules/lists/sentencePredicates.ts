@@ -70,5 +70,8 @@ export function startsWithPlatform({prose, opens}: ParsedSentence): boolean {
     opens === null &&
     !/[은는]$/.test(name.value) &&
     platform.start === name.end + 1;
-  return platform.start <= name.start || describesPost;
+  const isModifiedTopic =
+    /[는한신] $/.test(prose.slice(name.end, platform.start)) &&
+    /^[은는] /.test(prose.slice(platform.end));
+  return platform.start <= name.start || describesPost || isModifiedTopic;
 }

@@ -46,7 +46,7 @@ function dropRejectedGroups(sentences: ParsedSentence[]): ParsedSentence[] {
   });
 }
 
-/** Without a count or a marker the longest list wins, since merging two campaigns loses a deadline. */
+/** Without a count the longest list wins, since merging two campaigns loses a deadline. */
 function selectList(
   lists: CampaignList[],
   announcedCount: number | null,
@@ -54,7 +54,6 @@ function selectList(
   const maxLength = Math.max(...lists.map(({entries}) => entries.length));
   return (
     lists.find(({entries}) => entries.length === announcedCount) ??
-    lists.find(({isMarked}) => isMarked) ??
     lists.find(({entries}) => entries.length === maxLength)
   );
 }

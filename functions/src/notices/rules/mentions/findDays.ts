@@ -110,7 +110,7 @@ const DAY_RULES: TokenRule<DateParts>[] = [
     ([, word, day]) => ({monthOffset: getPeriodOffset(word), day: Number(day)}),
   ],
   [
-    /(?<![\d./]|\d[박~-] ?|[매익]월 ?|최소 |최대 |약 |(?:배송|방문|예약|촬영) (?=\d일 전))([12]?\d|3[01])일(?! ?(?:간|동안|이상|정도|전(?!까지)|차|치|분|째|권|[후뒤]|지[났나]|연장|\d회)|\))/,
+    /(?<![\d./]|\d[박~-] ?|[매익]월 ?|최소 |최대 |약 |(?:배송|방문|예약|촬영) (?=\d일 전))([12]?\d|3[01])일(?! ?(?:간|동안|이상|정도|전(?!까지)|차|치|분|째|권|[후뒤]|지[났나]|넘[길겼]|연장|\d회)|\))/,
     ([, day]) => ({day: Number(day)}),
   ],
   [
@@ -207,6 +207,15 @@ function includeWeekdaySuffix(
 
 export function isCalendarDay(parts: DateParts): boolean {
   return Boolean(parts.day || parts.isMonthEnd);
+}
+
+/** "오늘" and a bare weekday are common in prose that schedules nothing. */
+export function isCasualDay(parts: DateParts): boolean {
+  return (
+    !isCalendarDay(parts) &&
+    !('weekOffset' in parts) &&
+    (parts.dayOffset ?? 0) <= 0
+  );
 }
 
 /** "Friday, Nov 12" and "모레(4/21)" name one day twice. */

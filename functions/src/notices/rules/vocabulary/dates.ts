@@ -39,8 +39,8 @@ export const DATE_LABELS = {
     /\b(?:pa(?:y|id|yable|yment|yout)|wired?|transfer\w*|settle\w*)\b/,
   ),
   receipt: joinPatterns(
-    /수령|도착|배송(?: ?완료|[되됩])|배송일(?=로?부터| 기준)|(?<![가-힣])(?:(?:배송|택배|퀵)(?:으?로 )?)?받(?:았|음|은|으[신셨시실십]|고|아 ?보)|택배 ?(?:옴|왔)/,
-    /\b(?:deliver(?:ed|y)|arriv(?:es?|ed|ing)|receiv(?:ed|ing)|reached you|signed for|left at your door|receipt(?! review))\b/,
+    /수령|도착|배송(?: ?완료|[되됩])|배송일(?=로?부터| 기준)|(?<![가-힣])(?:(?:배송|택배|퀵)(?:으?로)? ?)?받(?:았|음|은|으[신셨시실십]|고|아 ?보)|(?:택배 ?|(?<=^ ))(?:옴|왔)/,
+    /\b(?:deliver(?:ed|y)|arriv(?:es?|ed|ing)|receiv(?:ed|ing)|reached you|got to you|signed for|left at your door|receipt(?! review))\b/,
   ),
   draft: includeDeadlineWord(
     /(?:(?:블로그|인스타|릴스|영상) )?초안|초고|시안|가안|가편집본?|검수|컨펌|원고(?= ?(?:제출|전달))/,
@@ -57,18 +57,18 @@ export const DATE_LABELS = {
     /\b(?:book(?:ed|ing)?|reserv\w+)\b/,
   ),
   visit: joinPatterns(
-    /방문(?!형|자)|(?<!배송 ?|제품 ?)체험(?! ?단)|이용(?!권)|일시|행사|내원|내방|참석|관람|투어|픽업|체크 ?인|입실|투숙|숙박(?!권)|승선|탑승|시승|입장(?!료)/,
-    /(?:시술|관리|상담|진료) ?받[가-힣]+/,
+    /방문(?!형|자)|(?<!배송 ?|제품 ?)체험(?! ?단)|이용(?!권)|일시|(?<!\d)회차|행사|내원|내방|참석|관람|투어|픽업|체크 ?인|입실|투숙|숙박(?!권)|승선|탑승|시승|입장(?!료)/,
+    /(?:시술|관리|상담|진료|강습|수업|레슨|케어) ?받[가-힣]+/,
     /촬영(?!권)|상담|피팅|가봉|시술|수업|클래스|레슨|강습|시식|시음|식사(?!권)|디너(?!의)|(?<!브)런치/,
     /오[시신세셔]|와 ?주|찾아 ?주|들[러르]|뵙|뵐|모[시실십]|다녀|갔다|(?<!반)드시|갈게|(?<![가-힣])가[기야]|오십|만나|자리|초[대청]/,
     /\b(?:visit\w*|invit\w+|host\w*|join us|have you|see you|com(?:e|ing)(?! your way)|went|going|check-?in|(?<!of )arrival|moved? you|stay|table|appointment|session|class|workshop|shoot|fitting|tasting|dinner|lunch|meal|event)\b/,
   ),
   deadline: joinPatterns(
     /마감|기한|데드라인|닫[힙혀히]|(?:등록|제출|작성) ?(?:마지막 ?날|종료)|(?<=^[이가] )마지막 ?날|(?<=까지로? )연장|언제까지 (?:쓰|써|올[리려])\S*/,
-    /\b(?:due|deadline|cut-?off|(?:review|submission|post)s? closes?)\b|^(?:and )?no later than/,
+    /\b(?:due|deadline|cut-?off|(?:review|submission|post)(?:s| form)? closes?)\b|^(?:and )?no later than/,
   ),
   publish: joinPatterns(
-    /발행|게재(?!료)|게시(?![물글])|업로드|업뎃|송출|공개|올[려리릴]|(?:포스팅|등록) ?(?:지정)?(?:일|날짜)|지정일/,
+    /발행|게재(?!료)|게시(?![물글])|업로드|업뎃|송출|(?<!비|일반 )공개|올[려리릴]|(?:포스팅|등록) ?(?:지정)?(?:일|날짜)|지정일/,
     /\b(?:publi(?:sh\w*|cation)|upload\w*|live|go(?:es)? up|releas(?:e it|ed)|(?:to|must) (?:run|drop|appear|go out)|(?:is|be|put) up|(?:must|should|to) be posted|post(?:ing date| it| on| date))\b/,
   ),
   content: joinPatterns(
@@ -104,7 +104,7 @@ export const DATE_EXCLUSION_PATTERN = joinPatterns(
   /유지|보관|삭제|(?:전체 )?공개로 (?:두|부탁)|휴[무관진업점]|연휴(?![가를라])|공휴일(?!인| ?(?:관계|상관|포함))|연장 시|쉽니다|쉬는|쉬어|쉬$|만석|꽉 ?[찼차]|예약[이은]? ?마감|대관|제외|(?:방문|체험|예약|이용)[은는이가을]? ?(?:불가|어렵|어려|받지 않|안 ?[돼되됩])|영업 ?시간|운영 ?시간/,
   /(?:노출|공개|올리)(?:하)?시?면 안 ?[되돼됩]/,
   /우천 ?시|비 ?오면|(?:변경|연기|취소|거절)될 수/,
-  /\b(?:keep|leave (?:it|the|them|your)|remain|stay (?:up|live|public)|avoid|exclusiv\w+|closed|unavailable|fully booked|blackout|rain date|if it rains)\b/,
+  /\b(?:(?<!to )keep|leave (?:it|the|them|your)|remain|stay (?:up|live|public)|avoid|exclusiv\w+|closed|unavailable|fully booked|blackout|rain date|if it rains)\b/,
 );
 
 export const LIMIT_BEFORE_PATTERN =
@@ -119,7 +119,7 @@ export const SUPERSEDED_BEFORE_PATTERN =
 
 /** Text after a value that is no longer valid. */
 export const SUPERSEDED_AFTER_PATTERN =
-  /^\)?(?:까지)? ?(?:말고|아님|\(?X\b|(?:\S{1,4} )?취소(?:$|[하되됐됨,])|[이가] ?아니|아니[고라]|대신|인 줄|(?:으?로|이?라고) 잘못|이?[였었](?:는데|지만|으나|던)|[은는] (?:무시|적용하지)|으?로 (?:\S*드렸|[되적]\S+ 있)(?:던|는데|지만))/;
+  /^\)?(?:까지)? ?(?:말고|아님|\(?X\b|(?:\S{1,4} )?취소(?:$|[하되됐됨,])|[이가] ?아니|아니[고라]|대신|인 줄|(?:으?로|이?라고) 잘못|이?[였었](?:는데|지만|으나|던)|[은는] (?:무시|적용하지)|으?로 (?:\S*드렸|\S+ 있)(?:던|는데|지만))/;
 
 /** The whole text between an old value and its replacement. */
 export const REPLACEMENT_GAP_PATTERN = /^\)?(?:까지)? ?(?:→|에서|to) ?~?$/;
@@ -147,7 +147,7 @@ export const UNANCHORED_WEEK_PATTERN =
 
 /** An arrival that is only an estimate is no base for a deadline. */
 export const ESTIMATE_PATTERN =
-  /예정|예상|쯤|즈음|전후|듯|\b(?:around|about|should|estimated|expected)\b/i;
+  /예정|예상|못 받|수도 |몰라|미정|쯤|즈음|전후|듯|\b(?:around|about|should|estimated|expected)\b/i;
 
 /** Text after a date on which something happens, as opposed to a date by which it does. */
 export const ON_DAY_AFTER_PATTERN =

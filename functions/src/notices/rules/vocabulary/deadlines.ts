@@ -5,7 +5,7 @@ import {DATE_LABELS} from './dates';
 export const NEUTRAL_ENGLISH_WORDS = new Set(
   `a actually all and any anytime as be before both but by can close closes could cut date day deadline do done due extend extended
   final fine for get has have how about i in including instead is it just later let let's ll long make meant move moved must need new no now off
-  ok on online oops period please provided push pushed reset s say should so sorry submission submissions submit sure than that the then till time
+  ok on online oops period please provided push pushed reset s say should so sorry submission submissions submit sure take than that the then till time
   to typo until up ve wait we will yes you your yours`.split(/\s+/),
 );
 
@@ -15,7 +15,7 @@ export const NEUTRAL_KOREAN_WORD_PATTERN =
 
 /** The start of a clause, up to the end of a tag, a reason or an introduction. */
 export const PREAMBLE_PATTERN =
-  /^.*(?:[\]ㅋㅠㅜㅎ]|[해어아겨려]서? |: (?=\w+ \w+ ))/;
+  /^.*(?:[\]ㅋㅠㅜㅎ]|[해어아겨려]서? |으니 |: (?=\w+ \w+ ))/;
 
 /** A word that makes the deadline the topic of its clause. */
 export const DEADLINE_TOPIC_PATTERN =
@@ -27,10 +27,10 @@ export const CONNECTIVE_ENDING_PATTERN = /[서고니데라며어아져돼해로�
 export const TOPIC_PARTICLE_PATTERN = /[가-힣][은는을를만]$/;
 
 const ADVERB_PATTERN =
-  /꼭|좀|안|더|다시|편하게|자동|\d회|한 번만?|(?:안에|안으로|전에?|자정|넉넉)\S*|\S*까지\S*/;
+  /꼭|좀|안|더|다시|편하게|자동|\d회|한 번만?|전|(?:안에|안으로|전에|전까지|자정|오[전후]|밤|넉넉)\S*/;
 const DEADLINE_VERB_PATTERN = joinPatterns(
   /부탁|미?(?:등록|제출|작성)|완료|올[라려리릴]|[써쓰쓸]|남[겨기음았]|보내|해 ?[주드볼줌]|하[겠시죠]|할[게까]/,
-  /마감(?!으로)|마지막|기한|연장|기다[려리릴]|드[릴립려]|받[습아]|[되돼됩될]|괜찮|가능|충분|맞[습아]|좋|아무|천천히|그대로|고정|지나면|넘기|잡았/,
+  /마감(?!으로)|마지막|기한|연장|기다[려리릴]|드[릴립려]|받[습아]|[되돼됩될]|괜찮|가능|충분|맞[습아]|좋|아무|언제든|천천히|그대로|고정|지나면|넘기|잡았/,
 );
 
 /** What a Korean clause about the post says after its date, if anything. */
@@ -43,6 +43,7 @@ export const OTHER_LIMIT_AFTER_PATTERN = joinPatterns(
   /^까지 (?:\S+ )?(?!올[리려]|쓰|써|되)\S*[하리지시]는 /,
   /^까지 (?:\S+ ){0,2}(?:계약|가입|구매|주문|예약|결제)하시?면 /,
   /^까지 .*(?:시면|분께는) .*(?:선물|증정|보너스|더 드[려립])/,
+  /^까지 .*(?:연락처|성함|배송지|번호)[을를] /,
   /^까지(?!.*(?:넘기|늦|잊|놓치|까먹)).*(?:실 수 없|지 ?(?:마세|말아)|면 안 ?[되돼됩]|제한)/,
 );
 

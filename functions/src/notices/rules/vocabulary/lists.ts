@@ -3,6 +3,8 @@ import {joinPatterns} from '../textSpans';
 export const ORDINAL_PATTERN =
   /^(?:(?:또|다른|그리고|나머지) )?(?:하나는|한 ?[건곳]은|[첫두세네] ?번째|[첫둘셋넷]째|먼저|다음은|마지막|(?:(?:the )?(?:first|second|third)|finally|also|separately|the other|one is)\b)/i;
 
+export const CONJUNCTION_PATTERN = /^(?:먼저|(?:아 )?그리고|And) /;
+
 /** The field name or the result that starts each entry. */
 export const ENTRY_PREFIX_PATTERN =
   /^(?:(?:캠페인|업체|매장|건)명?|campaign|brand|client) ?:|^(?:X |not )?(?:미?선정|미?당첨|selected) [|-] /i;

@@ -13,7 +13,12 @@ const DECISIVE = 4;
 /** Overrides both signal tables. */
 export const ADDRESSED_SELECTION_PATTERN = joinPatterns(
   /(?<!미|다른 \S{1,6} )(?:(?:선정|당첨)(?:되셨|되었|됐|됨| 완료)|뽑히셨)(?!던|으나|지만|는데)|(?:선정|당첨)을? 축하|^\[?추가 선정|체험단(?:으로 확정|(?:만| 하나) 됐)/,
-  /\byou(?:'ve| have|'re| were| are)(?: been)? (?:selected|picked|chosen|accepted)|\byou're (?:in|off the wait-? ?list)\b/,
+  /\byou(?:'ve| have|'re| were| are)(?: been)? (?:selected|picked|chosen|accepted)|\nselected - |\byou're (?:in|off the wait-? ?list)\b/,
+);
+
+export const DIRECT_REQUEST_PATTERN = joinPatterns(
+  /(?:올려|써|남겨|(?:작성|등록|업로드|발행|게[재시])해) ?주(?:세요|십시오|시면 [되돼됩])|부탁(?:드립니다|드려요|해요|합니다)|충분[합해]/,
+  /\bplease (?:post|publish|upload|have)\b/,
 );
 
 /** A rule about what may happen, as opposed to what has happened. */

@@ -7,8 +7,8 @@ import type {SignalTable} from './signals';
 export const ASSIGNMENT_SIGNALS: SignalTable = {
   tradeTerm: createSignal(
     3,
-    /체험단|기자단|협찬|보도 ?자료|서포터즈|평가단|배송 ?체험/,
-    /\b(?:review campaign|sponsor(?:ship|ed)|collab\w*|gift(?:ed|ing| you)|brand deal|partner(?:ship|ing)|advertorial|press release|pre-?written|supplied article)/,
+    /체험단|기자단|협찬|보도 ?자료|서포터즈|평가단|배송 ?체험|페이백|구매평|(?:받은|제공) 원고/,
+    /\b(?:review campaign|sponsor(?:ship|ed| you)|tester|buy-and-review|collab\w*|gift(?:ed|ing| you)|brand deal|partner(?:ship|ing)|advertorial|press release|pre-?written|supplied article)/,
   ),
   specificKind: createSignal(
     2,
@@ -21,10 +21,10 @@ export const ASSIGNMENT_SIGNALS: SignalTable = {
   ),
   campaignSite: createSignal(3, SITE_NAME_PATTERN),
   reviewPeriod: createSignal(1, REVIEW_PERIOD_PATTERN),
-  campaignWord: createSignal(1, /캠페인/),
+  jargon: createSignal(1, /캠페인|미션|등록 ?(?:기[간한]|마감)/),
   postRequest: createSignal(
     1,
-    /(?:올려|써|남겨|적어|넣어|찍어|(?:작성|등록|업로드|발행|게[재시])해) ?주(?:세요|십|시[면고기]|심|셔야)|부탁|(?:올리|쓰)시?면 ?[돼되됩]/,
+    /(?:올려|써|남겨|적어|넣어|찍어|(?:작성|등록|업로드|발행|게[재시])해) ?주(?:세요|십|시[면고기]|심|셔야)|부탁|써 ?줘|(?:올리|쓰)시?면 ?[돼되됩]/,
     /\b(?:in (?:return|exchange)|we(?:'d)? ask|please (?:post|publish|upload|share)|(?:put|get|have) (?:\w+ ){0,3}up)\b/,
   ),
   reschedule: createSignal(2, /로 (?:변경|연장|옮[겨겼]|바[꿔꿨])/),
@@ -53,12 +53,12 @@ export const OTHER_TOPIC_SIGNALS: SignalTable = {
   ),
   readersPitch: createSignal(
     -4,
-    /제안서? ?주[셔신]|주신 (?:협찬 )?(?:제안|견적)|미디어 ?킷/,
+    /제안서? ?주[셔신]|주신 (?:협찬 )?(?:제안|견적)|제안[은도]? 감사(?:합니다만|하지만)|미디어 ?킷/,
     /\b(?:(?:your|the) pitch|media kit)\b/,
   ),
   siteOperation: createSignal(
     -4,
-    /약관|서버|(?:시스템|정기) ?점검|개정|탈퇴|휴면|출금|비밀번호|인증 ?번호|만료|연동|다시 (?:로그인|연결)|회원 여러분|전체 회원|서비스 종료|사칭|^공지사항|^.{0,20}자주 묻는/,
+    /약관|서버|(?:시스템|정기) ?점검|개정|탈퇴|휴면|출금|비밀번호|인증 ?번호|만료|연동|다시 (?:로그인|연결)|회원 여러분|전체 회원|서비스 종료|사칭|^공지사항|^.{0,30}고객센터 (?:운영|휴무)|^.{0,20}자주 묻는/,
     /\b(?:domain|billing|renew(?:s|al))\b/,
   ),
   tax: createSignal(
@@ -85,6 +85,7 @@ export const OTHER_TOPIC_SIGNALS: SignalTable = {
     /(?:주문|계약)하신|주문 ?(?:확인|일)|결제 ?(?:완료|일|예정|했)|잔금|계약금|적립금|반품|환불|납부|(?<![가-힣])회비|얼리버드|선정률/,
     /\b(?:your (?:order|card)|deposit|refund\w*|charged)\b/,
   ),
+  shopReward: createSignal(-3, /(?:리뷰|후기|구매평|상품평).{0,20}적립금/),
   hearsay: createSignal(
     -3,
     /요즘|요[새샌]|다들 |다며|더라|내돈내산/,
