@@ -1,6 +1,7 @@
 import {hasHangul} from '../textSpans';
 import type {Token} from '../textSpans';
 import {
+  BUSINESS_TYPE_PATTERN,
   COMMON_ENGLISH_WORDS,
   NAME_SUFFIX_PATTERN,
   NON_NAME_WORD_PATTERN,
@@ -21,6 +22,14 @@ function isNameWord(word: string): boolean {
   );
 }
 
+/** "는" also ends verbs, so a short word loses it only after a business type: "카페는". */
+function removeSuffix(word: string): string {
+  const stem = word.slice(0, -1);
+  return word.endsWith('는') && BUSINESS_TYPE_PATTERN.test(stem)
+    ? stem
+    : word.replace(NAME_SUFFIX_PATTERN, '');
+}
+
 function maskRegionAndSiteTags(prose: string): string {
   return prose.replace(/(?<=\[)[^[\]]{1,20}(?=\])/g, tag =>
     REGION_PATTERN.test(tag) || SITE_TAG_PATTERN.test(tag)
@@ -33,7 +42,7 @@ function maskRegionAndSiteTags(prose: string): string {
 export function findNames(prose: string): Token<string>[] {
   const names: Token<string>[] = [];
   for (const match of maskRegionAndSiteTags(prose).matchAll(WORD_PATTERN)) {
-    const word = match[0].replace(NAME_SUFFIX_PATTERN, '');
+    const word = removeSuffix(match[0]);
     if (!isNameWord(word)) {
       continue;
     }

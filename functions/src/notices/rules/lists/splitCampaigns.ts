@@ -46,16 +46,23 @@ function dropRejectedGroups(sentences: ParsedSentence[]): ParsedSentence[] {
   });
 }
 
+function countAppointments({entries}: CampaignList): number {
+  return entries.filter(({campaign}) => campaign.visitAt?.time).length;
+}
+
 /** Without a count the longest list wins, since merging two campaigns loses a deadline. */
 function selectList(
   lists: CampaignList[],
   announcedCount: number | null,
 ): CampaignList | undefined {
-  const maxLength = Math.max(...lists.map(({entries}) => entries.length));
-  return (
-    lists.find(({entries}) => entries.length === announcedCount) ??
-    lists.find(({entries}) => entries.length === maxLength)
-  );
+  const lengths = lists.map(({entries}) => entries.length);
+  const expectedLength =
+    lengths.find(length => length === announcedCount) ?? Math.max(...lengths);
+  return lists
+    .filter(({entries}) => entries.length === expectedLength)
+    .sort(
+      (left, right) => countAppointments(right) - countAppointments(left),
+    )[0];
 }
 
 /** Returns the campaigns of a text that lists several, or `null` for any other text. */
