@@ -16,11 +16,11 @@ test.each(['development', 'regression'])(
     const getRate = scoreName =>
       results.filter(({score}) => score[scoreName]).length / results.length;
 
-    expect(getRate('deadline')).toBeGreaterThanOrEqual(0.95);
+    expect(getRate('deadline')).toBeGreaterThanOrEqual(0.99);
     expect(getRate('schedule')).toBeGreaterThanOrEqual(0.9);
     expect(getRate('title')).toBeGreaterThanOrEqual(0.9);
     expect(getRate('kind')).toBeGreaterThanOrEqual(0.9);
-    expect(getRate('wrongDeadline')).toBeLessThanOrEqual(0.01);
+    expect(getRate('wrongDeadline')).toBeLessThanOrEqual(0.002);
   },
 );
 
