@@ -1,3 +1,4 @@
+import {HOUR_MS} from '../../../lib/Domain/dates';
 import {buildReminder, loadNotificationGateway} from './support/notifeeHost';
 
 const CHANNEL_NAME = '마감 알림';
@@ -31,7 +32,6 @@ describe.each(['android', 'ios'])('on %s', platform => {
 });
 
 describe('a trigger that Android has not fired on time', () => {
-  const HOUR_MS = 60 * 60 * 1000;
   const reminder = buildReminder('a', {body: 'A&B\nBlog review'});
 
   async function rescheduleAfterFireTime(delayMs: number) {

@@ -105,6 +105,14 @@ export const UNSTATED_DATE_PARTS: Omit<StatedDate, 'quote'> = {
   writtenOn: null,
 };
 
+/** Returns the common deadline, then the deadline of each review target. */
+export function listStatedDeadlines({
+  reviewDeadline,
+  reviewTargets,
+}: StatedCampaign): StatedDeadline[] {
+  return [reviewDeadline, ...reviewTargets.map(target => target.deadline)];
+}
+
 export interface NoticeExtractor {
   /** `text` is the result of `normalizeNotice`. Campaigns are in text order. */
   extractCampaigns(text: string): Promise<StatedCampaign[]>;

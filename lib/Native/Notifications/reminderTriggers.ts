@@ -9,11 +9,12 @@ import type {Notification} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {THEMES} from '../../../styles/theme';
 import type {Reminder} from '../../../types/gateways';
+import {HOUR_MS} from '../../Domain/dates';
 
 export const REMINDER_CHANNEL_ID = 'deadline-reminders';
 
 // From 09:00 to midnight, after which a title such as "Due tomorrow" is wrong.
-const MAX_DISPLAY_DELAY_MS = 15 * 60 * 60 * 1000;
+const MAX_DISPLAY_DELAY_MS = 15 * HOUR_MS;
 
 /** Notifee parses Android text as HTML, which drops `<brand>` and collapses line breaks. */
 function encodeText(text: string): string {

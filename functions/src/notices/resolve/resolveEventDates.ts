@@ -1,5 +1,6 @@
 import {shiftDate} from '../../../../lib/Domain/dates';
 import type {LocalDate} from '../../../../lib/Domain/dates';
+import {listStatedDeadlines} from '../noticeExtractor';
 import type {StatedCampaign, StatedDate} from '../noticeExtractor';
 import {resolveDate} from './resolveDate';
 import type {DateSearch} from './resolveDate';
@@ -8,6 +9,8 @@ import type {DateSearch} from './resolveDate';
 export const MAX_CERTAIN_LEAD_DAYS = 300;
 export const RECENT_PAST_DAYS = 365 - MAX_CERTAIN_LEAD_DAYS;
 const SHORTEST_MONTH_DAYS = 28;
+/** A receipt day without a month may lie this far in the past. */
+const RECEIPT_LOOKBACK_DAYS = SHORTEST_MONTH_DAYS / 2;
 
 export interface EventDates {
   visitDate: LocalDate | null;
@@ -26,8 +29,7 @@ function findAnchorDate(
   search: DateSearch,
 ): LocalDate | null {
   const closingDates = [
-    campaign.reviewDeadline.date,
-    ...campaign.reviewTargets.map(target => target.deadline.date),
+    ...listStatedDeadlines(campaign).map(({date}) => date),
     campaign.publishAt,
     campaign.visitWindowEnd,
   ].flatMap(stated => resolveDate(stated, search) ?? []);
@@ -64,16 +66,14 @@ export function includeRecentPast(
 /** A past visit stays in this year until the deadline that counts from it has passed. */
 function includeOpenOffset(
   search: DateSearch,
-  {visitAt, reviewDeadline, reviewTargets}: StatedCampaign,
+  campaign: StatedCampaign,
 ): DateSearch {
   const dayCount = Math.max(
-    ...[reviewDeadline, ...reviewTargets.map(target => target.deadline)].map(
-      ({offset}) => offset?.dayCount ?? 0,
-    ),
+    ...listStatedDeadlines(campaign).map(({offset}) => offset?.dayCount ?? 0),
   );
   const start =
     search.yearSearchStart ??
-    shiftDate(visitAt?.writtenOn ?? search.today, -dayCount);
+    shiftDate(campaign.visitAt?.writtenOn ?? search.today, -dayCount);
   return {...search, yearSearchStart: start};
 }
 
@@ -121,7 +121,7 @@ export function resolveEventDates(
       ...includeRecentPast(search, search.today),
       monthSearchStart: shiftDate(
         campaign.receivedAt?.writtenOn ?? search.today,
-        -SHORTEST_MONTH_DAYS / 2,
+        -RECEIPT_LOOKBACK_DAYS,
       ),
     }),
     draftDeadline: resolveDateBefore(

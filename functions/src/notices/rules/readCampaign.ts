@@ -27,10 +27,13 @@ import {
 export interface ListContext {
   /** Applies to an entry that states no kind. */
   sharedKind: CampaignKind | null;
-  listsDeadlines: boolean;
+  isInDeadlineList: boolean;
 }
 
-const NO_LIST_CONTEXT: ListContext = {sharedKind: null, listsDeadlines: false};
+const NO_LIST_CONTEXT: ListContext = {
+  sharedKind: null,
+  isInDeadlineList: false,
+};
 const NO_DEADLINE: StatedDeadline = {date: null, offset: null};
 const MAX_NOTE_SENTENCE_COUNT = 4;
 
@@ -78,7 +81,7 @@ function inferKind(
 /** Reads `sentences` as one campaign. */
 export function readCampaign(
   sentences: ParsedSentence[],
-  {sharedKind, listsDeadlines}: ListContext = NO_LIST_CONTEXT,
+  {sharedKind, isInDeadlineList}: ListContext = NO_LIST_CONTEXT,
 ): StatedCampaign {
   const prose = joinProse(sentences);
   const title =
@@ -87,7 +90,7 @@ export function readCampaign(
   const dates = readCampaignDates(sentences, {
     title,
     isArticle: (readKind(prose, false) ?? sharedKind) === 'articlePublish',
-    isInDeadlineList: listsDeadlines,
+    isInDeadlineList,
   });
   const statedVisit = selectVisit(dates, {acceptsBareDate: false});
   const hasVisit = statedVisit !== null;

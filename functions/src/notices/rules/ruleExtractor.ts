@@ -1,6 +1,6 @@
 import {MAX_DRAFT_COUNT} from '../../../../lib/Domain/limits';
 import type {NoticeExtractor, StatedCampaign} from '../noticeExtractor';
-import {isCampaign} from './evidence/campaignEvidence';
+import {hasCampaign} from './evidence/campaignEvidence';
 import {isAdvertisement, isRejection} from './evidence/outcomes';
 import {readLines} from './layout/readLines';
 import {splitSentences} from './layout/splitSentences';
@@ -16,10 +16,9 @@ async function extractCampaigns(text: string): Promise<StatedCampaign[]> {
   const campaigns =
     splitCampaigns(sentences) ??
     (isRejection(sentences) ? [] : [readCampaign(sentences)]);
-  const hasCampaign = campaigns
-    .slice(0, MAX_DRAFT_COUNT)
-    .some(campaign => isCampaign(campaign, sentences));
-  return hasCampaign ? campaigns : [];
+  return hasCampaign(campaigns.slice(0, MAX_DRAFT_COUNT), sentences)
+    ? campaigns
+    : [];
 }
 
 export const ruleExtractor: NoticeExtractor = {extractCampaigns};

@@ -8,7 +8,7 @@ import {
   dropImplausibleDeadlines,
   getDateConfidence,
 } from './deadlineConfidence';
-import {markRevisions} from './deadlineRevisions';
+import {applySentenceContext} from './deadlineRevisions';
 import {readOffsetDeadline} from './readOffsets';
 
 export interface Candidate {
@@ -49,7 +49,7 @@ export function listCandidates(
   isPostRequested: boolean,
 ): Candidate[] {
   const deadlines = dropImplausibleDeadlines(
-    markRevisions(filterDates(dates, 'deadline'), sentences),
+    applySentenceContext(filterDates(dates, 'deadline'), sentences),
     dates,
   );
   const dateCandidates = deadlines.map(date => ({

@@ -1,6 +1,3 @@
-import {isCalendarDay} from '../mentions/findDays';
-import {REVIEW_PERIOD_PATTERN} from '../vocabulary/campaigns';
-import {POST_PATTERN} from '../vocabulary/dates';
 import type {AssignedDate} from '../fields/assignDateRoles';
 import {findNames} from '../fields/findNames';
 import {
@@ -9,12 +6,15 @@ import {
   isStatedAsDeadline,
 } from '../fields/getLabelledRole';
 import {findPlatformNames} from '../fields/readPlatforms';
+import {isCalendarDay} from '../mentions/findDays';
+import {REVIEW_PERIOD_PATTERN} from '../vocabulary/campaigns';
+import {POST_PATTERN} from '../vocabulary/dates';
 
 /** How clearly a phrase states the review deadline, in ascending order. */
 export const CONFIDENCE = {
   /** "5/19까지" */
   unlabelled: 0,
-  /** "설문 마감 5/19" */
+  /** "들녘화로 마감 5/19" */
   otherSubject: 1,
   /** "리뷰 5.19" */
   bareNumber: 2,

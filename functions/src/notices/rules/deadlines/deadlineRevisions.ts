@@ -69,8 +69,11 @@ function followsOtherTask(date: AssignedDate, texts: SentenceTexts): boolean {
   );
 }
 
-/** Of two plain statements the later one holds, as after a typo or a missed deadline. */
-export function markRevisions(
+/**
+ * Drops the `deadlines` that a nearby sentence refuses or assigns to another task, and marks revisions.
+ * Of two plain statements the later one holds, as after a typo or a missed deadline.
+ */
+export function applySentenceContext(
   deadlines: AssignedDate[],
   sentences: ParsedSentence[],
 ): AssignedDate[] {

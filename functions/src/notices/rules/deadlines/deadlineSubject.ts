@@ -1,4 +1,7 @@
+import type {AssignedDate} from '../fields/assignDateRoles';
+import {getClause, isLimit} from '../fields/getLabelledRole';
 import {namesCampaignType} from '../fields/readKind';
+import {getLabelHeading} from '../mentions/findLabels';
 import {hasHangul} from '../textSpans';
 import {
   POST_NOUN_PATTERN,
@@ -16,15 +19,9 @@ import {
   PREAMBLE_PATTERN,
   TOPIC_PARTICLE_PATTERN,
 } from '../vocabulary/deadlines';
-import type {AssignedDate} from '../fields/assignDateRoles';
-import {getClause, isLimit} from '../fields/getLabelledRole';
 
 const MAX_PREDICATE_WORDS = 4;
 const MAX_TOPIC_DISTANCE_WORDS = 2;
-
-function getHeading({label, sentence}: AssignedDate): string {
-  return label?.side === 'heading' ? sentence.heading : '';
-}
 
 function listWords(text: string): string[] {
   return text.match(/\p{L}+/gu) ?? [];
@@ -62,21 +59,16 @@ function isNeutralKoreanWord(word: string): boolean {
   return NEUTRAL_KOREAN_WORD_PATTERN.test(word);
 }
 
-/** True for "마감은", and false for "설문 마감은". */
-function hasDeadlineTopic(words: string[]): boolean {
-  const index = words.findIndex(word => DEADLINE_TOPIC_PATTERN.test(word));
-  return (
-    index === 0 ||
-    (index > 0 &&
-      (isNeutralKoreanWord(words[index - 1]) ||
-        CONNECTIVE_ENDING_PATTERN.test(words[index - 1])))
-  );
+/** True for the "설문" of "설문 마감은". */
+function qualifiesTopic(word: string): boolean {
+  return !isNeutralKoreanWord(word) && !CONNECTIVE_ENDING_PATTERN.test(word);
 }
 
 function isKoreanClauseAboutPost(date: AssignedDate, title: string): boolean {
   const words = omitTitleWords(date.clauseBefore, title);
-  if (words.some(word => DEADLINE_TOPIC_PATTERN.test(word))) {
-    return hasDeadlineTopic(words);
+  const topicIndex = words.findIndex(word => DEADLINE_TOPIC_PATTERN.test(word));
+  if (topicIndex !== -1) {
+    return topicIndex === 0 || !qualifiesTopic(words[topicIndex - 1]);
   }
   const otherWords = listLeadingWords(date, title).filter(
     word => !isNeutralKoreanWord(word),
@@ -121,7 +113,7 @@ export function isAboutPost(date: AssignedDate, title: string): boolean {
   ) {
     return false;
   }
-  const clause = `${getHeading(date)} ${getClause(date)}`;
+  const clause = `${getLabelHeading(date)} ${getClause(date)}`;
   if (POST_NOUN_PATTERN.test(clause) || namesCampaignType(clause)) {
     return true;
   }

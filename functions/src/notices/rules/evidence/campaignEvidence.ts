@@ -1,6 +1,5 @@
 import type {StatedCampaign} from '../../noticeExtractor';
 import {findNames} from '../fields/findNames';
-import {findPlatformNames} from '../fields/readPlatforms';
 import {hasIntroducedName} from '../fields/readTitle';
 import {hasSchedule, joinProse} from '../mentions/findMentions';
 import type {ParsedSentence} from '../mentions/findMentions';
@@ -13,9 +12,9 @@ import {
   POST_NOUN_PATTERN,
   PUBLICATION_PATTERN,
 } from '../vocabulary/dates';
-import {scoreSignals} from '../vocabulary/signals';
+import {scoreSignals, sumScores} from '../vocabulary/signals';
 import {ASSIGNMENT_SIGNALS, OTHER_TOPIC_SIGNALS} from '../vocabulary/topics';
-import {getMainStatement} from './outcomes';
+import {getMainStatement, schedulesPlatform} from './outcomes';
 import {hasPostingDate} from './postingDates';
 
 const MIN_CAMPAIGN_SCORE = 5;
@@ -32,10 +31,6 @@ function schedulesPost(sentence: ParsedSentence): boolean {
       PUBLICATION_PATTERN.test(label) ||
       DEADLINE_FIELD_PATTERN.test(label))
   );
-}
-
-function schedulesPlatform(sentence: ParsedSentence): boolean {
-  return hasSchedule(sentence) && findPlatformNames(sentence.prose).length > 0;
 }
 
 /** True for "들녘화로 체험단". */
@@ -55,12 +50,11 @@ function scoreFields(
 ): number {
   const {fees, reviewTargets, title, visitAt} = campaign;
   const isScheduled = hasPostingDate(campaign);
-  return [
+  return sumScores([
     isScheduled ? 1 : 0,
     isScheduled && sentences.some(schedulesPost) ? 2 : 0,
     isScheduled && sentences.some(schedulesPlatform) ? 1 : 0,
     reviewTargets.length > 0 ? 2 : 0,
-    hasIntroducedName(sentences) ? 1 : 0,
     sentences.some(sentence => statesTitleAndKind(sentence, title)) ? 2 : 0,
     fees.some(({type}) => type !== 'other') ? 1 : 0,
     visitAt?.time && EXPERIENCE_PATTERN.test(joinProse(sentences)) ? 1 : 0,
@@ -68,20 +62,31 @@ function scoreFields(
     (isScheduled || visitAt) && sentences.length <= MAX_NOTE_SENTENCE_COUNT
       ? 2
       : 0,
-  ].reduce((total, score) => total + score);
+  ]);
 }
 
-/** A private message also has dates, amounts and words such as "협찬", so no one of them decides. */
-export function isCampaign(
-  campaign: StatedCampaign,
-  sentences: ParsedSentence[],
-): boolean {
+function scoreText(sentences: ParsedSentence[]): number {
   const labelledProse = sentences
     .map(({heading, prose}) => `${heading}\n${prose}`)
     .join('\n');
-  const totalScore =
-    scoreFields(campaign, sentences) +
-    scoreSignals(labelledProse, ASSIGNMENT_SIGNALS) +
-    scoreSignals(getMainStatement(sentences), OTHER_TOPIC_SIGNALS);
-  return totalScore >= MIN_CAMPAIGN_SCORE;
+  return sumScores([
+    hasIntroducedName(sentences) ? 1 : 0,
+    scoreSignals(labelledProse, ASSIGNMENT_SIGNALS),
+    scoreSignals(getMainStatement(sentences), OTHER_TOPIC_SIGNALS),
+  ]);
+}
+
+/** A private message also has dates, amounts and words such as "협찬", so no one of them decides. */
+export function hasCampaign(
+  candidates: StatedCampaign[],
+  sentences: ParsedSentence[],
+): boolean {
+  if (candidates.length === 0) {
+    return false;
+  }
+  const textScore = scoreText(sentences);
+  return candidates.some(
+    candidate =>
+      textScore + scoreFields(candidate, sentences) >= MIN_CAMPAIGN_SCORE,
+  );
 }

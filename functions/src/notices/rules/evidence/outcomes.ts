@@ -13,18 +13,21 @@ import {scoreSignals} from '../vocabulary/signals';
 
 const MAIN_STATEMENT_LENGTH = 400;
 
+/** True for "블로그 5/19까지". */
+export function schedulesPlatform(sentence: ParsedSentence): boolean {
+  return hasSchedule(sentence) && findPlatformNames(sentence.prose).length > 0;
+}
+
 /** True for "블로그 후기는 5/19까지 부탁드립니다". */
 function requestsPost(sentence: ParsedSentence): boolean {
   return (
-    hasSchedule(sentence) &&
-    findPlatformNames(sentence.prose).length > 0 &&
-    DIRECT_REQUEST_PATTERN.test(sentence.prose)
+    schedulesPlatform(sentence) && DIRECT_REQUEST_PATTERN.test(sentence.prose)
   );
 }
 
 /**
  * Returns the part of a text that states its purpose: the opening, before terms and footers.
- * A request for a post starts it anew, as bad news above the request concerns something else.
+ * It starts at the first request for a post, if any: a rejection above that has another subject.
  */
 export function getMainStatement(sentences: ParsedSentence[]): string {
   return sentences

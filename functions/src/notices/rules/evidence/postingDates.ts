@@ -1,18 +1,13 @@
+import {listStatedDeadlines} from '../../noticeExtractor';
 import type {StatedCampaign, StatedDeadline} from '../../noticeExtractor';
 
 export function isDeadlineStated({date, offset}: StatedDeadline): boolean {
   return date !== null || offset !== null;
 }
 
-export function hasPostingDate({
-  publishAt,
-  reviewDeadline,
-  reviewTargets,
-}: StatedCampaign): boolean {
+export function hasPostingDate(campaign: StatedCampaign): boolean {
   return (
-    publishAt !== null ||
-    [reviewDeadline, ...reviewTargets.map(target => target.deadline)].some(
-      isDeadlineStated,
-    )
+    campaign.publishAt !== null ||
+    listStatedDeadlines(campaign).some(isDeadlineStated)
   );
 }

@@ -1,4 +1,5 @@
 import {isCalendarDay, isCasualDay} from '../mentions/findDays';
+import {getLabelHeading} from '../mentions/findLabels';
 import {
   DATE_EXCLUSION_PATTERN,
   MODIFIER_AFTER_PATTERN,
@@ -51,13 +52,9 @@ function isAnnotation({
   );
 }
 
-function hasExclusion({
-  label,
-  sentence,
-  clauseBefore,
-  clauseAfter,
-}: LabelledDate): boolean {
-  const heading = label?.side === 'heading' ? sentence.heading : '';
+function hasExclusion(date: LabelledDate): boolean {
+  const {clauseBefore, clauseAfter} = date;
+  const heading = getLabelHeading(date);
   // A remark in parentheses, or about what follows, concerns another day: "3/9 ~ 3/21 (월요일 휴무)".
   const textBefore = clauseBefore.split(')').at(-1);
   const [textAfter] = clauseAfter.split(/[(※*]|(?<!오)후 |뒤 /);

@@ -7,6 +7,7 @@ import {
   CATEGORY_ONLY_PATTERN,
   NAME_CONTEXTS,
 } from '../vocabulary/names';
+import {sumScores} from '../vocabulary/signals';
 import {findNames} from './findNames';
 
 interface TitleCandidate {
@@ -48,14 +49,14 @@ function scoreName(
       ) &&
       (context.after?.test(after) ?? true),
   ).map(context => context.score);
-  return [
+  return sumScores([
     ...contextScores,
     isSubject ? SCORES.subject : 0,
     BUSINESS_TYPE_PATTERN.test(name.value) ? SCORES.businessType : 0,
     Math.max(0, SCORES.firstSentence - sentenceIndex * POSITION_PENALTY),
     name.value.includes(' ') ? SCORES.severalWords : 0,
     before === '' && after === '' ? SCORES.wholeLine : 0,
-  ].reduce((total, score) => total + score);
+  ]);
 }
 
 /** Any English word is capitalised at the start of a sentence. */

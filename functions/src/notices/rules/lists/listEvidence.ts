@@ -4,14 +4,15 @@ import {readPlatformNames} from '../fields/readPlatforms';
 import {hasIntroducedName, readTitle} from '../fields/readTitle';
 import {hasSchedule} from '../mentions/findMentions';
 import {CARD_TAG_LINE_PATTERN} from '../vocabulary/layout';
+import {sumScores} from '../vocabulary/signals';
 import type {Partition} from './listPartitions';
 import type {ListEntry} from './readEntries';
 import {
   hasCampaignType,
+  hasPlatformSubject,
   isTerseRow,
   mentionsName,
   readAnnouncedCount,
-  startsWithPlatform,
 } from './sentencePredicates';
 
 export interface CampaignList extends Partition {
@@ -62,7 +63,7 @@ function correctsPreviousEntry({section}: ListEntry): boolean {
 
 /** One campaign can have a deadline for each platform: "릴스는 5/9까지, 레시피 블로그는 5/19까지". */
 function describesPost({section}: ListEntry): boolean {
-  return !section.some(hasCampaignType) && startsWithPlatform(section[0]);
+  return !section.some(hasCampaignType) && hasPlatformSubject(section[0]);
 }
 
 /** True when only the first entry states a kind, and each one adds another platform. */
@@ -74,22 +75,27 @@ function continuesFirstEntry(entries: ListEntry[]): boolean {
   );
 }
 
+/** An appointment is a visit with a time. */
+export function countAppointments(entries: ListEntry[]): number {
+  return entries.filter(({campaign}) => campaign.visitAt?.time).length;
+}
+
 /** The entries of a list are alike, so a property counts when all of them have it. */
 function scoreEntries(entries: ListEntry[]): number {
-  const appointments = entries.filter(({campaign}) => campaign.visitAt?.time);
-  return [
+  const appointmentCount = countAppointments(entries);
+  return sumScores([
     entries.every(namesPlatform) ? 4 : 0,
     entries.every(entry => entry.hasOwnPostingDate) ? 2 : 0,
     entries.every(statesAmount) ? 2 : 0,
     entries.every(({section}) => isTerseRow(section[0])) ? 2 : 0,
-    appointments.length >= 2 ? 2 : 0,
+    appointmentCount >= 2 ? 2 : 0,
     entries.every(startsWithTitle) ? 1 : 0,
     entries.every(({section}) => hasIntroducedName(section)) ? 1 : 0,
     entries.every(hasLongTitleWord) ? 1 : 0,
     entries.some(correctsPreviousEntry) ? -6 : 0,
-    appointments.length < 2 && continuesFirstEntry(entries) ? -3 : 0,
+    appointmentCount < 2 && continuesFirstEntry(entries) ? -3 : 0,
     entries.some(describesPost) ? -4 : 0,
-  ].reduce((total, score) => total + score);
+  ]);
 }
 
 function scoreLayout({entries, isMarked}: CampaignList): number {
@@ -97,12 +103,12 @@ function scoreLayout({entries, isMarked}: CampaignList): number {
   const maxDistance = Math.max(
     ...startIndexes.slice(1).map((start, index) => start - startIndexes[index]),
   );
-  return [
+  return sumScores([
     isMarked ? 2 : 0,
     entries[0].section[0].opens === 'tableRow' ? 2 : 0,
     maxDistance <= MAX_ENTRY_DISTANCE_SENTENCES ? 2 : 0,
     maxDistance === 1 ? 1 : 0,
-  ].reduce((total, score) => total + score);
+  ]);
 }
 
 /** A long introduction, or one that names a business, makes the entries details of one campaign. */
@@ -110,14 +116,14 @@ function scoreSharedText({entries, shared}: CampaignList): number {
   const firstIndex = entries[0].section[0].index;
   const introduction = shared.filter(({index}) => index < firstIndex);
   const titleScore = readTitle(introduction)?.score ?? 0;
-  return [
+  return sumScores([
     readAnnouncedCount(shared) === entries.length ? 4 : 0,
     shared.some(({index, isSubject}) => index > firstIndex && !isSubject)
       ? 2
       : 0,
     titleScore >= MIN_NOTICE_TITLE_SCORE ? -2 : 0,
     introduction.length > MAX_INTRODUCTION_SENTENCE_COUNT ? -3 : 0,
-  ].reduce((total, score) => total + score);
+  ]);
 }
 
 /** False when the entries of `list` are parts of one notice. */

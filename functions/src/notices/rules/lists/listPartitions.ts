@@ -100,6 +100,20 @@ function createRowStartTest(sentences: ParsedSentence[]): StartTest {
     (acceptsProse || !isProse(sentence));
 }
 
+function listTopicNames({prose}: ParsedSentence): string[] {
+  return (prose.match(TOPIC_WORD_PATTERN) ?? []).filter(
+    word => findNames(word).length > 0,
+  );
+}
+
+function mentionsOpeningName(
+  sentence: ParsedSentence,
+  opening: ParsedSentence,
+): boolean {
+  const [name] = findNames(opening.prose);
+  return name !== undefined && mentionsName(sentence, name.value);
+}
+
 /** Finds the earlier section that "한복은 5/29까지" or "단백한끼만 2/1로 바꿨습니다" is about. */
 function findReferencedSection(
   sentence: ParsedSentence,
@@ -110,18 +124,17 @@ function findReferencedSection(
     return undefined;
   }
   const isCorrection = sentence.dates.some(date => date.isRevision);
-  const topics = (sentence.prose.match(TOPIC_WORD_PATTERN) ?? []).filter(
-    word => findNames(word).length > 0,
-  );
-  return sections.slice(0, MAX_DRAFT_COUNT).find(([opening]) => {
-    const [name] = findNames(opening.prose);
-    return (
-      (isCorrection && name && mentionsName(sentence, name.value)) ||
-      (sections.length >= 2 &&
-        !hasCampaignType(sentence) &&
-        topics.some(topic => opening.text.includes(topic)))
+  const topics =
+    sections.length >= 2 && !hasCampaignType(sentence)
+      ? listTopicNames(sentence)
+      : [];
+  return sections
+    .slice(0, MAX_DRAFT_COUNT)
+    .find(
+      ([opening]) =>
+        (isCorrection && mentionsOpeningName(sentence, opening)) ||
+        topics.some(topic => opening.text.includes(topic)),
     );
-  });
 }
 
 /** True for "휴가(7/24) 전에 쓸 체험단", whose date belongs to no campaign. */

@@ -1,3 +1,4 @@
+import {listStatedDeadlines} from '../../noticeExtractor';
 import type {StatedCampaign, StatedDate} from '../../noticeExtractor';
 import {isRejection} from '../evidence/outcomes';
 import {hasPostingDate, isDeadlineStated} from '../evidence/postingDates';
@@ -84,10 +85,7 @@ function inheritSharedValues(
   shared: StatedCampaign,
 ): StatedCampaign {
   const inheritsDeadline = !hasPostingDate(campaign);
-  const sharedDeadline = [
-    shared.reviewDeadline,
-    ...shared.reviewTargets.map(target => target.deadline),
-  ].find(isDeadlineStated);
+  const sharedDeadline = listStatedDeadlines(shared).find(isDeadlineStated);
   const sharedTargets = shared.reviewTargets.map(target => ({
     ...target,
     deadline: campaign.reviewDeadline,
@@ -160,7 +158,7 @@ export function readEntries({shared, sections}: Partition): ListEntry[] {
   const sharedProse = joinProse(shared);
   const context = {
     sharedKind: readKind(sharedProse, false),
-    listsDeadlines:
+    isInDeadlineList:
       !sharedEvidence.hasDeadline && DATE_LABELS.deadline.test(sharedProse),
   };
   const sharedDay = readDate(assignDateRoles(shared), 'visit');

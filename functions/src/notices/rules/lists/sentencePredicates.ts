@@ -59,8 +59,8 @@ export function isTimeSlot(sentence: ParsedSentence): boolean {
   );
 }
 
-/** True for "인스타 개봉 사진", and for "레시피 블로그" inside a line, where the name describes the post. */
-export function startsWithPlatform({prose, opens}: ParsedSentence): boolean {
+/** True when the name describes a post: "인스타 개봉 사진", "레시피 소개하는 블로그는", or "레시피 블로그" inside a line. */
+export function hasPlatformSubject({prose, opens}: ParsedSentence): boolean {
   const [name] = findNames(prose);
   const [platform] = findTerms(prose, PLATFORM_TERMS);
   if (!name || !platform) {

@@ -6,7 +6,7 @@ import {
   DECLINED_ENTRY_PATTERN,
   RESULT_HEADING_PATTERN,
 } from '../vocabulary/lists';
-import {isCampaignList} from './listEvidence';
+import {countAppointments, isCampaignList} from './listEvidence';
 import type {CampaignList} from './listEvidence';
 import {listPartitions} from './listPartitions';
 import {readEntries} from './readEntries';
@@ -46,10 +46,6 @@ function dropRejectedGroups(sentences: ParsedSentence[]): ParsedSentence[] {
   });
 }
 
-function countAppointments({entries}: CampaignList): number {
-  return entries.filter(({campaign}) => campaign.visitAt?.time).length;
-}
-
 /** Without a count the longest list wins, since merging two campaigns loses a deadline. */
 function selectList(
   lists: CampaignList[],
@@ -61,7 +57,8 @@ function selectList(
   return lists
     .filter(({entries}) => entries.length === expectedLength)
     .sort(
-      (left, right) => countAppointments(right) - countAppointments(left),
+      (left, right) =>
+        countAppointments(right.entries) - countAppointments(left.entries),
     )[0];
 }
 

@@ -119,3 +119,11 @@ export function quoteWithLabel({
     ? quote
     : sentence.text.slice(start, end);
 }
+
+/** Returns the sentence's heading when it holds the label, and an empty string otherwise. */
+export function getLabelHeading({
+  label,
+  sentence,
+}: LabelledMention<unknown, unknown>): string {
+  return label?.side === 'heading' ? sentence.heading : '';
+}

@@ -12,8 +12,14 @@ export function createSignal(score: number, ...patterns: RegExp[]): Signal {
   return {pattern: joinPatterns(...patterns), score};
 }
 
+export function sumScores(scores: number[]): number {
+  return scores.reduce((total, score) => total + score, 0);
+}
+
 export function scoreSignals(text: string, signals: SignalTable): number {
-  return Object.values(signals)
-    .filter(({pattern}) => pattern.test(text))
-    .reduce((total, {score}) => total + score, 0);
+  return sumScores(
+    Object.values(signals)
+      .filter(({pattern}) => pattern.test(text))
+      .map(({score}) => score),
+  );
 }

@@ -47,7 +47,7 @@ export const OTHER_TOPIC_SIGNALS: SignalTable = {
     /예산.{0,12}(?:소진|끝|없|부족)|(?:협찬|진행|광고|함께|모시)\S* (?:\S+ )?(?:\S*지 않[습고]|어[렵려]|힘[들듭]|불가)/,
     /\b(?:have to pass|declin(?:e|ing)|turned (?:us|you|it) down|didn't get|(?:gone|went|gave .{0,20}) to (?:other|another|creators)|won't be sending)\b/,
   ),
-  talkAboutCampaigns: createSignal(
+  campaignDiscussion: createSignal(
     -5,
     /(?:체험단|기자단|협찬)(?:이야\?|임\?|이냐|인가 |인 줄|이던데|이 뭐| 같은 [거건]| 해\?| 해보|은 (?:보통|방문자|몇|어떻게))|궁금[해합]|초보(?:인데|예요)|조언|수다방/,
   ),
@@ -66,7 +66,7 @@ export const OTHER_TOPIC_SIGNALS: SignalTable = {
     /귀속|세액|명세|소득세 ?신고|원천징수 ?영수증|결산/,
     /\b(?:earnings|tax withheld)\b/,
   ),
-  blogUpkeep: createSignal(
+  blogMaintenance: createSignal(
     -3,
     /스킨(?!케어)|카테고리 정리|목표|(?<![가-힣])해지|갱신|백업|애드포스트|방문자(?! ?(?:리뷰|후기))|상위 ?노출|이웃/,
   ),
@@ -86,7 +86,7 @@ export const OTHER_TOPIC_SIGNALS: SignalTable = {
     /\b(?:your (?:order|card)|deposit|refund\w*|charged)\b/,
   ),
   shopReward: createSignal(-3, /(?:리뷰|후기|구매평|상품평).{0,20}적립금/),
-  hearsay: createSignal(
+  informalChat: createSignal(
     -3,
     /요즘|요[새샌]|다들 |다며|더라|내돈내산/,
     /\b(?:omg|lol|owe (?:you|me))\b/,
