@@ -144,3 +144,19 @@ test('applies a correction to the entry that it names', async () => {
     {title: '들꽃', reviewDeadline: '2027-05-13'},
   ]);
 });
+
+test('reads the cards below a group of rejections', async () => {
+  const drafts = await readDrafts(
+    [
+      '미선정\n달섬 스파\n새벽 헬스\n구름 빵집',
+      '선정',
+      '방문 · 릴스\n모래알 카페\n리뷰 마감 5.10\n리뷰 등록',
+      '배송 · 블로그\n들꽃 손난로\n본품 2개\n리뷰 마감 5.13',
+    ].join('\n'),
+  );
+
+  expect(drafts).toMatchObject([
+    {title: '모래알 카페', reviewDeadline: '2027-05-10'},
+    {title: '들꽃 손난로', reviewDeadline: '2027-05-13'},
+  ]);
+});

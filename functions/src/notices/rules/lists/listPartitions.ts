@@ -80,9 +80,13 @@ function findCardStart(sentences: ParsedSentence[]): ParsedSentence | null {
 
 /** A site lists campaigns as cards of several lines, so one title lies between two posting dates. */
 function createCardStartTest(sentences: ParsedSentence[]): StartTest {
+  // `sentences` omits rejected groups, so its array indexes can differ from `ParsedSentence.index`.
+  const arrayIndexes = new Map(
+    sentences.map(({index}, arrayIndex) => [index, arrayIndex]),
+  );
   const postingIndexes = assignDateRoles(sentences)
     .filter(isLabelledPostingDate)
-    .map(date => date.sentenceIndex);
+    .flatMap(date => arrayIndexes.get(date.sentenceIndex) ?? []);
   const starts = new Set(
     postingIndexes.map((end, index) =>
       findCardStart(sentences.slice(postingIndexes[index - 1] ?? 0, end)),
